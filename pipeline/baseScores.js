@@ -1,0 +1,47 @@
+import { number, object, ref } from 'yup';
+import { createRecordSchema } from './schemas.js';
+
+const MIN_RATED_GAME_COUNT = 100;
+const PRIOR_GAME_COUNT = 300;
+const MEDIAN_SCORE = 50;
+const MAX_SCORE = 100;
+const SCORE_PER_PERCENTAGE_POINT = 5;
+
+const statisticsSchema = createRecordSchema(
+  createRecordSchema(
+    object({
+      games: number().required().integer().min(0),
+      wins: number().required().integer().min(0).max(ref('games')),
+    }),
+  ),
+);
+
+export const getAugmentStatisticsPath = ({ statisticsPath }) => `${statisticsPath}/hero_augments.json`;
+
+/** Returns `statistics[championId][augmentId] = { games, wins }`. */
+export const readAugmentStatistics = (readSource, release) =>
+  readSource(getAugmentStatisticsPath(release), statisticsSchema);
+
+const getWinPercentage = ({ games, wins }) => (100 * wins) / games;
+
+const getMedian = (values) => {
+  const sortedValues = values.toSorted((first, second) => first - second);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
+};
+
+const getBaseScore = (sample, medianWinPercentage) => {
+  const shrinkageFactor = sample.games / (sample.games + PRIOR_GAME_COUNT);
+  const offset = SCORE_PER_PERCENTAGE_POINT * (getWinPercentage(sample) - medianWinPercentage) * shrinkageFactor;
+  return Math.min(MAX_SCORE, Math.max(0, Math.round(MEDIAN_SCORE + offset)));
+};
+
+/** Maps one champion's `{ augmentId, games, wins }` samples to `{ augmentId, baseScore }`, omitting small samples. */
+export const calculateBaseScores = (samples) => {
+  const ratedSamples = samples.filter((sample) => sample.games >= MIN_RATED_GAME_COUNT);
+  const medianWinPercentage = getMedian(ratedSamples.map(getWinPercentage));
+  return ratedSamples.map((sample) => ({
+    augmentId: sample.augmentId,
+    baseScore: getBaseScore(sample, medianWinPercentage),
+  }));
+};
