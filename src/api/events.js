@@ -1,0 +1,1 @@
+export const postEvent = (httpClient, event, props) => httpClient.post('/events', { event, props });
