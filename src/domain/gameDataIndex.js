@@ -1,3 +1,5 @@
+import { createNameIndex } from './names/nameIndex.js';
+
 const indexBy = (records, key) => new Map(records.map((record) => [record[key], record]));
 
 const groupBy = (records, key) => {
@@ -26,6 +28,8 @@ export const createGameDataIndex = (bundle) => {
     version: bundle.version,
     champions: bundle.champions,
     augments: bundle.augments,
+    championNameIndex: createNameIndex(bundle.champions),
+    augmentNameIndex: createNameIndex(bundle.augments),
     getChampion: (championId) => championsById.get(championId),
     getAugment: (augmentId) => augmentsById.get(augmentId),
     getItem: (itemId) => itemsById.get(itemId),

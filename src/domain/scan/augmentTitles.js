@@ -1,0 +1,71 @@
+import { isPartOfLongerName, matchNameKey } from '../names/nameIndex.js';
+import { sortByScore } from './collections.js';
+import { getBoxCenter, mergeBoxes } from './textLines.js';
+
+const MAX_LINE_SPACING_HEIGHTS = 1.8;
+const MAX_WORD_GAP_HEIGHTS = 1;
+
+const isWrappedAbove = (first, second) => {
+  const lineHeight = Math.min(first.box.height, second.box.height);
+  const deltaY = second.center.y - first.center.y;
+  return deltaY <= MAX_LINE_SPACING_HEIGHTS * lineHeight && Math.abs(second.center.x - first.center.x) < deltaY;
+};
+
+const isAdjacentOnLeft = (first, second) => {
+  const lineHeight = Math.min(first.box.height, second.box.height);
+  const gap = second.box.x - (first.box.x + first.box.width);
+  return (
+    first.center.x < second.box.x &&
+    Math.abs(gap) <= MAX_WORD_GAP_HEIGHTS * lineHeight &&
+    Math.abs(second.center.y - first.center.y) < lineHeight
+  );
+};
+
+/** Whether `first` and `second` can be consecutive parts of one title. */
+const areConsecutive = (first, second) => isWrappedAbove(first, second) || isAdjacentOnLeft(first, second);
+
+const countMatchedCharacters = ({ match }) => (match ? match.key.length - match.editDistance : 0);
+
+const joinLines = (first, second, nameIndex) => {
+  const key = first.key + second.key;
+  const box = mergeBoxes(first.box, second.box);
+  // A title wraps upward, so its last line is the one on the title row.
+  const center = isWrappedAbove(first, second) ? second.center : getBoxCenter(box);
+  const text = `${first.text} ${second.text}`;
+  return { text, key, box, center, match: matchNameKey(key, nameIndex), parts: [first, second] };
+};
+
+const isBetterThanParts = (joinedLine) =>
+  joinedLine.parts.every((part) => countMatchedCharacters(joinedLine) > countMatchedCharacters(part));
+
+/** Replaces each pair of lines that matches a name better together than apart with one line. */
+const joinTitleParts = (lines, nameIndex) => {
+  const joinedLines = lines
+    .flatMap((first) =>
+      lines.filter((second) => areConsecutive(first, second)).map((second) => joinLines(first, second, nameIndex)),
+    )
+    .filter(isBetterThanParts);
+
+  const result = new Set(lines);
+  for (const joinedLine of sortByScore(joinedLines, countMatchedCharacters)) {
+    if (!joinedLine.parts.every((part) => result.has(part))) continue;
+    joinedLine.parts.forEach((part) => result.delete(part));
+    result.add(joinedLine);
+  }
+  return [...result];
+};
+
+/** "Recursion" under or beside an illegible word can be "Infinite Recursion". */
+const isPossibleFragment = (line, lines, nameIndex) =>
+  lines.some((other) => areConsecutive(other, line) || isAdjacentOnLeft(line, other)) &&
+  isPartOfLongerName(line.match, nameIndex);
+
+/** Returns `lines` with wrapped and split titles joined, each with the `augmentId` that it names or null. */
+export const matchAugmentTitles = (lines, nameIndex) => {
+  const matchedLines = lines.map((line) => ({ ...line, match: matchNameKey(line.key, nameIndex) }));
+  const joinedLines = joinTitleParts(matchedLines, nameIndex);
+  return joinedLines.map((line) => ({
+    ...line,
+    augmentId: line.match && !isPossibleFragment(line, joinedLines, nameIndex) ? line.match.id : null,
+  }));
+};
