@@ -1,6 +1,6 @@
 import express from 'express';
 import { boolean, object, string } from 'yup';
-import { createApp, PUBLIC_DIRECTORY } from '../../server/app.js';
+import { createApp } from '../../server/app.js';
 import { createErrorHandler } from '../../server/errorHandler.js';
 import { allowLoopbackOrigins } from './loopbackCors.mjs';
 import { createNextPatch, NEXT_BUNDLE_URL, readManifest } from './patches.mjs';
@@ -22,11 +22,7 @@ const switchesSchema = object({
  * Wraps the real host. `GET /dev/faults` returns `{ fault, hasNewPatch }`, and `PUT /dev/faults` sets either or both.
  * `delay` applies to the bundle, so it shows only when the app has one to download.
  */
-export const createStandInHost = ({
-  publicDirectory = PUBLIC_DIRECTORY,
-  writeLogLine,
-  scheduleCallback = setTimeout,
-} = {}) => {
+export const createStandInHost = ({ writeLogLine, scheduleCallback = setTimeout } = {}) => {
   const switches = { fault: 'none', hasNewPatch: false };
 
   const handleSwitchesUpdate = (request, response) => {
@@ -51,14 +47,12 @@ export const createStandInHost = ({
   };
 
   const sendManifest = async (request, response) => {
-    const manifest = switches.hasNewPatch
-      ? (await createNextPatch(publicDirectory)).manifest
-      : await readManifest(publicDirectory);
+    const manifest = switches.hasNewPatch ? (await createNextPatch()).manifest : await readManifest();
     response.json(switches.fault === 'wrongChecksum' ? { ...manifest, checksum: WRONG_CHECKSUM } : manifest);
   };
 
   const sendNextBundle = async (request, response) => {
-    const { bundleText } = await createNextPatch(publicDirectory);
+    const { bundleText } = await createNextPatch();
     response.type('json').send(bundleText);
   };
 
@@ -69,6 +63,6 @@ export const createStandInHost = ({
     .get('/manifest.json', applyServerError, sendManifest)
     .use('/bundles', applyServerError, applyDelay)
     .get(NEXT_BUNDLE_URL, sendNextBundle)
-    .use(createApp({ publicDirectory, writeLogLine }))
+    .use(createApp({ writeLogLine }))
     .use(createErrorHandler(console.error));
 };
