@@ -51,9 +51,9 @@ export const matchNameKey = (key, nameIndex) => {
   return match && entries.every((entry) => entry.id === match.id) ? { ...match, editDistance } : null;
 };
 
-/** Whether another entity's name starts or ends with the matched name ("Recursion", "Infinite Recursion"). */
-export const isPartOfLongerName = (match, { entriesByLength }) =>
+/** Whether another entity's name of at least `minKeyLength` starts or ends with the matched name. */
+export const isPartOfLongerName = (match, minKeyLength, { entriesByLength }) =>
   entriesByLength
-    .slice(match.key.length + 1)
+    .slice(minKeyLength)
     .flat()
     .some(({ id, key }) => id !== match.id && (key.startsWith(match.key) || key.endsWith(match.key)));

@@ -40,10 +40,10 @@ const clearDuplicates = (slots) =>
 
 /**
  * Returns up to four `{ augmentId, box }` slots from left to right, or [] when no title is found. An unresolved slot
- * has a null `augmentId`, and an estimated `box` when no text was recognized at its title.
+ * has a null `augmentId`, an estimated `box` when its title has no text, and `isBlank` when its whole card has none.
  */
 export const parseAugmentOffer = (recognizedLines, gameData) => {
-  const lines = matchAugmentTitles(prepareLines(recognizedLines), gameData.augmentNameIndex);
+  const lines = matchAugmentTitles(prepareLines(recognizedLines), gameData);
   const row = findTitleRow(lines);
   if (!row) return [];
 
@@ -59,6 +59,7 @@ export const parseAugmentOffer = (recognizedLines, gameData) => {
     const title = getLineInColumn(titles, column);
     if (title) return { augmentId: title.augmentId, box: title.box };
     const estimatedBox = centerBoxAt(titles[0].line.box, getColumnCenter(axis, column));
+    if (!cardColumns.includes(column)) return { augmentId: null, box: estimatedBox, isBlank: true };
     return { augmentId: null, box: getLineInColumn(rowCells, column)?.box ?? estimatedBox };
   };
   return clearDuplicates(columns.map(createSlot));

@@ -4,6 +4,8 @@ import { getBoxCenter, mergeBoxes } from './textLines.js';
 
 const MAX_LINE_SPACING_HEIGHTS = 1.8;
 const MAX_WORD_GAP_HEIGHTS = 1;
+const MAX_SPURIOUS_CHARACTER_COUNT = 2;
+const QUEST_PREFIX = 'quest';
 
 const isWrappedAbove = (first, second) => {
   const lineHeight = Math.min(first.box.height, second.box.height);
@@ -24,6 +26,12 @@ const isAdjacentOnLeft = (first, second) => {
 /** Whether `first` and `second` can be consecutive parts of one title. */
 const areConsecutive = (first, second) => isWrappedAbove(first, second) || isAdjacentOnLeft(first, second);
 
+/** A quest's card can print "Quest:" before the name. */
+const matchTitleKey = (key, nameIndex) => {
+  const match = matchNameKey(key, nameIndex);
+  return match || !key.startsWith(QUEST_PREFIX) ? match : matchNameKey(key.slice(QUEST_PREFIX.length), nameIndex);
+};
+
 const countMatchedCharacters = ({ match }) => (match ? match.key.length - match.editDistance : 0);
 
 const joinLines = (first, second, nameIndex) => {
@@ -32,7 +40,7 @@ const joinLines = (first, second, nameIndex) => {
   // A title wraps upward, so its last line is the one on the title row.
   const center = isWrappedAbove(first, second) ? second.center : getBoxCenter(box);
   const text = `${first.text} ${second.text}`;
-  return { text, key, box, center, match: matchNameKey(key, nameIndex), parts: [first, second] };
+  return { text, key, box, center, match: matchTitleKey(key, nameIndex), parts: [first, second] };
 };
 
 const isBetterThanParts = (joinedLine) =>
@@ -57,15 +65,20 @@ const joinTitleParts = (lines, nameIndex) => {
 
 /** "Recursion" under or beside an illegible word can be "Infinite Recursion". */
 const isPossibleFragment = (line, lines, nameIndex) =>
-  lines.some((other) => areConsecutive(other, line) || isAdjacentOnLeft(line, other)) &&
-  isPartOfLongerName(line.match, nameIndex);
+  lines
+    .filter((other) => areConsecutive(other, line) || isAdjacentOnLeft(line, other))
+    .map((other) => line.key.length + other.key.length - MAX_SPURIOUS_CHARACTER_COUNT)
+    .some((minKeyLength) => isPartOfLongerName(line.match, minKeyLength, nameIndex));
+
+/** "Thresh" on a scoreboard is one edit from the augment "THRASH". */
+const isChampionName = (line, { championNameIndex }) =>
+  line.match.editDistance > 0 && championNameIndex.entriesByKey.has(line.key);
 
 /** Returns `lines` with wrapped and split titles joined, each with the `augmentId` that it names or null. */
-export const matchAugmentTitles = (lines, nameIndex) => {
-  const matchedLines = lines.map((line) => ({ ...line, match: matchNameKey(line.key, nameIndex) }));
+export const matchAugmentTitles = (lines, gameData) => {
+  const nameIndex = gameData.augmentNameIndex;
+  const matchedLines = lines.map((line) => ({ ...line, match: matchTitleKey(line.key, nameIndex) }));
   const joinedLines = joinTitleParts(matchedLines, nameIndex);
-  return joinedLines.map((line) => ({
-    ...line,
-    augmentId: line.match && !isPossibleFragment(line, joinedLines, nameIndex) ? line.match.id : null,
-  }));
+  const isReliable = (line) => !isChampionName(line, gameData) && !isPossibleFragment(line, joinedLines, nameIndex);
+  return joinedLines.map((line) => ({ ...line, augmentId: line.match && isReliable(line) ? line.match.id : null }));
 };

@@ -6,17 +6,19 @@ const MAX_UNREAD_FRAME_COUNT = 3;
 
 const isResolved = (slot) => Boolean(slot?.augmentId);
 
-/** Returns `slot` one frame older, or null when it has expired. */
-const ageSlot = (slot, overrides) => {
-  const unreadFrameCount = (slot.unreadFrameCount ?? 0) + 1;
-  return unreadFrameCount > MAX_UNREAD_FRAME_COUNT ? null : { ...slot, ...overrides, unreadFrameCount };
-};
+const ageSlot = (slot) => ({ ...slot, unreadFrameCount: (slot.unreadFrameCount ?? 0) + 1 });
 
-/** Either slot can be undefined. Returns null for a card that has been out of the frame for too long. */
-const mergeSlot = (previousSlot, frameSlot) => {
-  if (!frameSlot) return ageSlot(previousSlot, { isOutOfFrame: true });
-  if (isResolved(frameSlot) || !isResolved(previousSlot)) return frameSlot;
-  return ageSlot(previousSlot, { box: frameSlot.box, isOutOfFrame: false }) ?? frameSlot;
+const isExpired = (slot) => slot.unreadFrameCount >= MAX_UNREAD_FRAME_COUNT;
+
+/**
+ * Either slot can be undefined. A card shows no text while it is being rerolled, so a card that is blank or absent
+ * from the frame loses its reading. An absent card keeps its slot, so that three of four cards are not an offer.
+ */
+const mergeSlot = ([previousSlot, frameSlot]) => {
+  if (!frameSlot) return isExpired(previousSlot) ? null : { ...ageSlot(previousSlot), augmentId: null };
+  if (isResolved(frameSlot) || frameSlot.isBlank) return frameSlot;
+  if (!isResolved(previousSlot) || isExpired(previousSlot)) return frameSlot;
+  return { ...ageSlot(previousSlot), box: frameSlot.box };
 };
 
 /** Returns the index in `previousSlots` of the frame's first slot, or null unless the shared readings determine it. */
@@ -37,7 +39,7 @@ const isConflict = ([previousSlot, frameSlot]) =>
  * which can have changed the unread cards too.
  */
 export const mergeOfferSlots = (previousSlots, frameSlots) => {
-  if (frameSlots.length === 0) return previousSlots.map((slot) => mergeSlot(slot)).filter(Boolean);
+  if (frameSlots.length === 0) return previousSlots.some(isExpired) ? [] : previousSlots.map(ageSlot);
 
   const shift = findIndexShift(previousSlots, frameSlots);
   if (shift === null) return frameSlots;
@@ -45,11 +47,11 @@ export const mergeOfferSlots = (previousSlots, frameSlots) => {
   const indexes = createRange(Math.min(0, shift), Math.max(previousSlots.length, shift + frameSlots.length) - 1);
   const slotPairs = indexes.map((index) => [previousSlots[index], frameSlots[index - shift]]);
   if (slotPairs.length > MAX_OFFER_SIZE || slotPairs.some(isConflict)) return frameSlots;
-  return slotPairs.map(([previousSlot, frameSlot]) => mergeSlot(previousSlot, frameSlot)).filter(Boolean);
+  return slotPairs.map(mergeSlot).filter(Boolean);
 };
 
-/** Whether there are at least three slots, all resolved, distinct and present in the latest frame. */
+/** Whether there are at least three slots, all resolved and distinct. */
 export const isOfferComplete = (slots) =>
   slots.length >= MIN_OFFER_SIZE &&
-  slots.every((slot) => isResolved(slot) && !slot.isOutOfFrame) &&
+  slots.every(isResolved) &&
   new Set(slots.map((slot) => slot.augmentId)).size === slots.length;

@@ -12,13 +12,14 @@ const MIN_PITCH_CHARACTERS = 22;
 const MAX_PITCH_CHARACTERS = 50;
 const TITLE_CLEARANCE_CHARACTERS = 8;
 
-const MIN_WORD_PATTERN = /[a-z]{3}/i;
+const WORD_PATTERN = /[a-z]{3}/i;
 const SENTENCE_END_PATTERN = /[.,]$/;
+const MIN_LONE_TITLE_KEY_LENGTH = 6;
 const MAX_ANCHOR_COUNT = 16;
 const END_COLUMNS = createRange(1, MAX_OFFER_SIZE - 1);
 
 /** False for counters, key hints and icons that were recognized as characters. */
-export const containsWord = (line) => MIN_WORD_PATTERN.test(line.text);
+export const containsWord = (line) => WORD_PATTERN.test(line.text);
 
 /** A title is the first text of its card. A name under other text, or before a full stop, is usually a description. */
 const isHeading = (line, lines) => {
@@ -64,11 +65,18 @@ const findMultipleTitleRow = (matchedLines, headings) => {
   return sortByScore(rows, (row) => row.titles.length + countHeadings(row) + getPitchPlausibility(row))[0];
 };
 
-/** One name is a title only when another heading is at card spacing from it. */
+const createHorizontalRow = (title) => {
+  const pitch = TYPICAL_PITCH_CHARACTERS * getCharacterWidth([title]);
+  const axis = createAxis(title.center, { x: title.center.x + pitch, y: title.center.y }, 1);
+  return { axis, titles: [{ line: title, column: 0 }] };
+};
+
+/** Fits the row through an unmatched heading at card spacing. A short name alone ("Stats") is too common to trust. */
 const findSingleTitleRow = (title, lines) => {
   const headings = lines.filter((line) => containsWord(line) && isHeading(line, lines));
   const rows = [...createRows([title], headings, [title]), ...createRows(headings, [title], [title])];
-  return sortByScore(rows.filter(hasCardPitch), getPitchPlausibility)[0];
+  const [row] = sortByScore(rows.filter(hasCardPitch), getPitchPlausibility);
+  return row || title.key.length < MIN_LONE_TITLE_KEY_LENGTH ? row : createHorizontalRow(title);
 };
 
 /** Returns `{ axis, titles }`, where `titles` are the cells that name an augment, or undefined when there is no row. */
