@@ -14,7 +14,7 @@ const countHeldCounters = (build, enemyTag) => filterCounters(getHeldItems(build
 
 /**
  * Returns the item that the tank and healer swaps replace, then the one that the other swaps replace. The app replaces
- * an item only once, so the resistance and crowd control swaps, which most teams trigger, take one of its two swaps.
+ * an item only once, so sharing one keeps the frequent resistance and crowd control swaps from displacing the rest.
  */
 const listReplaceableItems = (build) => {
   const { coreItems, lateItems } = build;

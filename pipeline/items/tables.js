@@ -5,7 +5,12 @@ import { SWAP_TAGS } from './swaps.js';
 
 const getIds = (rows) => rows.map(({ id }) => id);
 
-/** Reads the curated item tables, which may name only `shopItems`, and annotates each shop item with its entries. */
+/**
+ * Reads the curated item tables, which may name only `shopItems`, and annotates each shop item with its entries.
+ * - `coreOnlyItems` identify an archetype but are never late items, typically because they stack over a match.
+ * - `keyItems` are not replaced on a champion that commonly holds them.
+ * - `antiTankItems` are not replaced by the tank swap when another item can be.
+ */
 export const readItemTables = ({ readTable, shopItems, champions }) => {
   const itemsSchema = createTableSchema(shopItems);
   const readGroups = (fileName, fields) =>
