@@ -1,6 +1,7 @@
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
 import { AUGMENT_CATEGORIES } from '../src/domain/bundleFormat.js';
-import { createListSchema } from './schemas.js';
+import { toNameKey } from '../src/domain/names/normalization.js';
+import { createListSchema, integerSchema } from './schemas.js';
 import { getUpstreamUrl } from './upstream.js';
 
 export const AUGMENT_LIST_PATH = 'communitydragon/v1/cherry-augments.json';
@@ -15,7 +16,7 @@ const isMayhemId = (augmentId) => augmentId >= MIN_MAYHEM_AUGMENT_ID;
 
 const rowsSchema = createListSchema(
   object({
-    id: number().required().integer(),
+    id: integerSchema,
     augmentNameId: string().required(),
     nameTRA: string().defined(),
     augmentLargeIconPath: string().required(),
@@ -27,7 +28,7 @@ const rowsSchema = createListSchema(
 );
 
 /** A blank name or "???" normalizes to an empty string, which no scan can match. */
-const hasReadableName = (row) => /[\p{L}\p{N}]/u.test(row.nameTRA);
+const hasReadableName = (row) => toNameKey(row.nameTRA) !== '';
 
 const getCategory = (row) =>
   row.augmentDisplayTags
@@ -38,8 +39,8 @@ const getCategory = (row) =>
 const getAliases = (row, arenaRows) =>
   arenaRows
     .filter((arenaRow) => `ARAM_${arenaRow.augmentNameId}` === row.augmentNameId)
-    .map((arenaRow) => arenaRow.nameTRA)
-    .filter((name) => name.toLowerCase() !== row.nameTRA.toLowerCase());
+    .map((arenaRow) => arenaRow.nameTRA.trim())
+    .filter((name) => toNameKey(name) !== toNameKey(row.nameTRA));
 
 const getIconPath = (row) => `communitydragon/${row.augmentLargeIconPath.replace(ICON_PATH_PREFIX, '').toLowerCase()}`;
 
@@ -51,7 +52,7 @@ export const buildAugments = (readSource, release) => {
     .sort((first, second) => first.id - second.id)
     .map((row) => ({
       id: String(row.id),
-      name: row.nameTRA,
+      name: row.nameTRA.trim(),
       aliases: getAliases(row, arenaRows),
       tier: TIER_BY_RARITY[row.rarity],
       category: getCategory(row),

@@ -1,5 +1,5 @@
-import { number, object, ref } from 'yup';
-import { createRecordSchema } from './schemas.js';
+import { object, ref } from 'yup';
+import { createRecordSchema, integerSchema } from './schemas.js';
 
 const MIN_RATED_GAME_COUNT = 100;
 const PRIOR_GAME_COUNT = 300;
@@ -7,20 +7,14 @@ const MEDIAN_SCORE = 50;
 const MAX_SCORE = 100;
 const SCORE_PER_PERCENTAGE_POINT = 5;
 
-const statisticsSchema = createRecordSchema(
-  createRecordSchema(
-    object({
-      games: number().required().integer().min(0),
-      wins: number().required().integer().min(0).max(ref('games')),
-    }),
-  ),
-);
+const sampleSchema = object({ games: integerSchema.min(0), wins: integerSchema.min(0).max(ref('games')) });
+const statisticsSchema = createRecordSchema(createRecordSchema(sampleSchema), { allowEmpty: false });
 
-export const getAugmentStatisticsPath = ({ statisticsPath }) => `${statisticsPath}/hero_augments.json`;
+export const getAugmentStatisticsPath = (statisticsPath) => `${statisticsPath}/hero_augments.json`;
 
 /** Returns `statistics[championId][augmentId] = { games, wins }`. */
-export const readAugmentStatistics = (readSource, release) =>
-  readSource(getAugmentStatisticsPath(release), statisticsSchema);
+export const readAugmentStatistics = (readSource, statisticsPath) =>
+  readSource(getAugmentStatisticsPath(statisticsPath), statisticsSchema);
 
 const getWinPercentage = ({ games, wins }) => (100 * wins) / games;
 

@@ -1,12 +1,22 @@
 import { parseArgs } from 'node:util';
 import { buildBundle } from './bundle.js';
 import { publishBundle } from './publish.js';
+import { DEFAULT_SOURCE_DIRECTORY } from './upstream.js';
 
-const { values } = parseArgs({
-  options: {
-    source: { type: 'string', default: 'game-sources' },
-    output: { type: 'string', default: 'server/public' },
-  },
-});
-const manifest = publishBundle(buildBundle(values.source), values.output);
-console.log(`Published patch ${manifest.version} as ${manifest.bundleUrl}`);
+const OPTIONS = {
+  source: { type: 'string', default: DEFAULT_SOURCE_DIRECTORY },
+  output: { type: 'string', default: 'server/public' },
+};
+
+const reportWarning = (message) => console.warn(`Warning: ${message}`);
+
+try {
+  const { source, output } = parseArgs({ options: OPTIONS }).values;
+  const bundle = buildBundle({ sourceDirectory: source, reportWarning });
+  publishBundle(bundle, output);
+  const rowCounts = ['champions', 'augments', 'ratings', 'items'].map((key) => `${bundle[key].length} ${key}`);
+  console.log(`Published patch ${bundle.version} to ${output}: ${rowCounts.join(', ')}`);
+} catch (error) {
+  console.error(`Build failed: ${error.message}`);
+  process.exitCode = 1;
+}

@@ -1,25 +1,38 @@
+import { fileURLToPath } from 'node:url';
 import { BUNDLE_SCHEMA_VERSION } from '../src/domain/bundleFormat.js';
 import { buildAugments } from './augments.js';
-import { readAugmentStatistics } from './baseScores.js';
+import { validateBundle } from './bundleValidation.js';
 import { buildChampions } from './champions.js';
+import { buildChampionTags } from './championTags.js';
+import { buildItemData } from './items/index.js';
+import { buildMatchupModifiers } from './matchupModifiers.js';
 import { buildRatings } from './ratings.js';
 import { readRelease } from './release.js';
 import { createSourceReader } from './sourceReader.js';
 
-export const buildBundle = (sourceDirectory) => {
+const TABLE_DIRECTORY = fileURLToPath(new URL('tables', import.meta.url));
+
+/** Returns a validated bundle. `reportWarning(message)` receives each gap that a default fills. */
+export const buildBundle = ({ sourceDirectory, tableDirectory = TABLE_DIRECTORY, reportWarning }) => {
   const readSource = createSourceReader(sourceDirectory);
+  const readTable = createSourceReader(tableDirectory);
   const release = readRelease(sourceDirectory, readSource);
   const champions = buildChampions(readSource, release);
   const augments = buildAugments(readSource, release);
-  return {
+  const inputs = { ...release, champions, augments, readSource, readTable, reportWarning };
+  const { itemBuilds, items } = buildItemData(inputs);
+
+  const bundle = {
     schemaVersion: BUNDLE_SCHEMA_VERSION,
     version: release.version,
     champions,
     augments,
-    ratings: buildRatings({ champions, augments, statistics: readAugmentStatistics(readSource, release) }),
-    matchupModifiers: [],
-    championTags: [],
-    itemBuilds: [],
-    items: [],
+    ratings: buildRatings(inputs),
+    matchupModifiers: buildMatchupModifiers(inputs),
+    championTags: buildChampionTags(inputs),
+    itemBuilds,
+    items,
   };
+  validateBundle(bundle);
+  return bundle;
 };

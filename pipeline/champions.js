@@ -3,18 +3,16 @@ import { CHAMPION_CLASSES } from '../src/domain/bundleFormat.js';
 import { createListSchema, createRecordSchema, numericIdSchema } from './schemas.js';
 import { getUpstreamUrl } from './upstream.js';
 
-const summariesSchema = object({
-  data: createRecordSchema(
-    object({
-      // Becomes part of a file path.
-      id: string().required().matches(/^\w+$/),
-      key: numericIdSchema,
-      name: string().required(),
-      tags: createListSchema(string().matches(new RegExp(`^(${CHAMPION_CLASSES.join('|')})$`, 'i'))).min(1),
-      image: object({ full: string().required() }).required(),
-    }),
-  ),
-}).required();
+const summarySchema = object({
+  // Becomes part of a file path.
+  id: string().required().matches(/^\w+$/),
+  key: numericIdSchema,
+  name: string().required(),
+  tags: createListSchema(string().matches(new RegExp(`^(${CHAMPION_CLASSES.join('|')})$`, 'i'))).min(1),
+  image: object({ full: string().required() }).required(),
+});
+
+const summariesSchema = object({ data: createRecordSchema(summarySchema, { allowEmpty: false }) }).required();
 
 const skinsSchema = createListSchema(
   object({ num: number().required(), name: string().required(), parentSkin: number() }),
@@ -34,7 +32,7 @@ const readSkinNames = (readSource, release, summary) => {
     data: object({ [summary.id]: object({ skins: skinsSchema }).required() }).required(),
   }).required();
   const { skins } = readSource(getChampionSkinsPath(release, summary), schema).data[summary.id];
-  return skins.filter((skin) => skin.num !== 0 && skin.parentSkin === undefined).map((skin) => skin.name);
+  return skins.filter((skin) => skin.num !== 0 && skin.parentSkin === undefined).map((skin) => skin.name.trim());
 };
 
 export const buildChampions = (readSource, release) =>

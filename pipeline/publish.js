@@ -1,15 +1,9 @@
-import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { computeSha256 } from './checksum.js';
+import { writeFileAtomically } from './fileWriter.js';
 
 const BUNDLE_FILE_NAME_PATTERN = /^[0-9a-f]{64}\.json$/;
-
-const writeFileAtomically = (filePath, content) => {
-  const temporaryPath = `${filePath}.tmp`;
-  mkdirSync(path.dirname(filePath), { recursive: true });
-  writeFileSync(temporaryPath, content);
-  renameSync(temporaryPath, filePath);
-};
 
 const deleteOtherBundles = (bundleDirectory, currentFileName) =>
   readdirSync(bundleDirectory)
@@ -19,7 +13,7 @@ const deleteOtherBundles = (bundleDirectory, currentFileName) =>
 /** Writes the manifest last, so that it names a complete bundle at every instant. Returns the manifest. */
 export const publishBundle = (bundle, outputDirectory) => {
   const bundleText = JSON.stringify(bundle);
-  const digest = createHash('sha256').update(bundleText).digest('hex');
+  const digest = computeSha256(bundleText);
   const fileName = `${digest}.json`;
   const manifest = { version: bundle.version, checksum: `sha256:${digest}`, bundleUrl: `/bundles/${fileName}` };
   const bundleDirectory = path.join(outputDirectory, 'bundles');

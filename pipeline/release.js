@@ -22,7 +22,16 @@ const statisticsIndexSchema = object({
 /** The statistics determine the patch, because they appear days after Riot's files. */
 export const readStatisticsIndex = (readSource) => {
   const index = readSource(STATISTICS_INDEX_PATH, statisticsIndexSchema);
-  return { patch: index.patch, statisticsPath: `aramhex/${index.path}`, statisticsFiles: index.files };
+  const [major, minor] = index.patch.split('.');
+  const statisticsPath = `aramhex/${index.path}`;
+  return {
+    patch: index.patch,
+    version: `${Number(major) + PLAYER_FACING_MAJOR_OFFSET}.${minor}`,
+    statisticsPath,
+    sha256BySourcePath: new Map(
+      Object.entries(index.files).map(([fileName, { sha256 }]) => [`${statisticsPath}/${fileName}`, sha256]),
+    ),
+  };
 };
 
 /** Returns the newest Data Dragon revision of `patch`. `location` names the origin of `versions` in the error. */
@@ -36,13 +45,8 @@ export const selectDdragonVersion = (versions, patch, location) => {
 
 /** Identifies the patch in `sourceDirectory` and the version by which each source addresses it. */
 export const readRelease = (sourceDirectory, readSource) => {
-  const { patch, statisticsPath } = readStatisticsIndex(readSource);
+  const { patch, version, statisticsPath } = readStatisticsIndex(readSource);
   const ddragonDirectory = path.join(sourceDirectory, 'ddragon/cdn');
-  const [major, minor] = patch.split('.');
-  return {
-    version: `${Number(major) + PLAYER_FACING_MAJOR_OFFSET}.${minor}`,
-    patch,
-    statisticsPath,
-    ddragonVersion: selectDdragonVersion(readdirSync(ddragonDirectory), patch, ddragonDirectory),
-  };
+  const ddragonVersion = selectDdragonVersion(readdirSync(ddragonDirectory), patch, ddragonDirectory);
+  return { patch, version, statisticsPath, ddragonVersion };
 };

@@ -1,3 +1,5 @@
+export const DEFAULT_SOURCE_DIRECTORY = 'game-sources';
+
 /** Upstream base URL of each top-level directory in the source directory. */
 export const UPSTREAM_URLS = {
   aramhex: 'https://raw.githubusercontent.com/czgreat/aramhex-data/main',
