@@ -1,0 +1,14 @@
+import CameraView from '../camera/CameraView';
+import { setSwitch, useDevStore, useSwitch } from '../devStore';
+
+const SETTINGS_NOTICE = { tone: 'accent', message: 'A phone opens its settings here. Set the permission to Granted.' };
+
+const requestPermission = async () => setSwitch('cameraPermission', 'granted');
+
+const usePermission = () => ({ status: useSwitch('cameraPermission'), requestPermission });
+
+export const camera = {
+  CameraView,
+  usePermission,
+  openSettings: () => useDevStore.setState({ isSheetOpen: window.frameElement === null, notice: SETTINGS_NOTICE }),
+};

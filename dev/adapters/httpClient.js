@@ -1,0 +1,3 @@
+import { createHttpClient } from '../../src/api/client';
+
+export const httpClient = createHttpClient(process.env.EXPO_PUBLIC_DATA_HOST_URL);
