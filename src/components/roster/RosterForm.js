@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { convertLineupToRoster } from '../../domain/match/roster';
+import { countFilledSlots, fillSlot, findEmptySlotIndex } from '../../domain/match/slots';
+import { formatCount } from '../../utils/text';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import LabeledDivider from '../common/LabeledDivider';
+import SaveErrorBanner from '../common/SaveErrorBanner';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import SplitRow from '../common/SplitRow';
+import UnsavedChangesGuard from '../common/UnsavedChangesGuard';
+import ChampionPicker from './ChampionPicker';
+import LineupRow from './LineupRow';
+
+/** Returns what the player must do before the form can be submitted, or `null`. */
+const getMissingStep = ({ championIds, myIndex }) => {
+  const emptySlotCount = championIds.length - countFilledSlots(championIds);
+  if (emptySlotCount > 0) return `Add ${formatCount(emptySlotCount, 'more champion')} to start`;
+  return myIndex === null ? 'Tap your champion to start' : null;
+};
+
+/** `saveRoster` is a mutation that takes `{ myChampionId, allyIds, enemyIds }`. */
+const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryButton }) => {
+  const [lineup, setLineup] = useState(initialLineup);
+  const [editedIndex, setEditedIndex] = useState(null);
+  const missingStep = getMissingStep(lineup);
+  const hasChanges = lineup.championIds.some((championId, index) => championId !== initialLineup.championIds[index]);
+
+  const updateLineup = (changes) => {
+    setLineup({ ...lineup, ...changes });
+    saveRoster.clearError();
+  };
+
+  const handleSelectChampion = (championId) => {
+    const championIds = fillSlot(lineup.championIds, editedIndex, championId);
+    updateLineup({ championIds });
+    setEditedIndex(findEmptySlotIndex(championIds, editedIndex));
+  };
+
+  const rowProps = { lineup, onSelectMe: (myIndex) => updateLineup({ myIndex }), onEdit: setEditedIndex };
+
+  const footer = (
+    <>
+      <SaveErrorBanner mutation={saveRoster} />
+      <SplitRow>
+        {secondaryButton}
+        <Button
+          label={submitLabel}
+          disabled={missingStep !== null}
+          onPress={() => saveRoster.mutate(convertLineupToRoster(lineup))}
+        />
+      </SplitRow>
+    </>
+  );
+
+  return (
+    <>
+      <Screen header={<ScreenHeader title={title} />} footer={footer} note={missingStep}>
+        <View>
+          <AppText variant="headline" role="heading">
+            Which one is you?
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            Tap your portrait. Tap a name to fix it.
+          </AppText>
+        </View>
+        <LineupRow rowIndex={0} {...rowProps} />
+        <LabeledDivider>
+          <AppText variant="heading">VS</AppText>
+        </LabeledDivider>
+        <LineupRow rowIndex={1} {...rowProps} />
+      </Screen>
+      {editedIndex !== null && (
+        <ChampionPicker
+          lineup={lineup}
+          editedIndex={editedIndex}
+          onSelect={handleSelectChampion}
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={hasChanges} message="The champions you chose here aren't saved yet." />
+    </>
+  );
+};
+
+export default RosterForm;

@@ -1,0 +1,4 @@
+import { getAugmentOrRetired } from '../domain/retiredEntities';
+import { useGameData } from './useGameData';
+
+export const useAugment = (augmentId) => getAugmentOrRetired(augmentId, useGameData());

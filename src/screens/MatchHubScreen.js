@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import Button from '../components/common/Button';
+import IconButton from '../components/common/IconButton';
+import Screen from '../components/common/Screen';
+import ScreenHeader from '../components/common/ScreenHeader';
+import SegmentedControl from '../components/common/SegmentedControl';
+import BestAugments from '../components/match/BestAugments';
+import ItemBuild from '../components/match/ItemBuild';
+import MatchupCard from '../components/match/MatchupCard';
+import RoundList from '../components/match/RoundList';
+import { getBestAugments } from '../domain/advice/bestAugments';
+import { getTeamThreats } from '../domain/advice/enemyTags';
+import { getItemBuild } from '../domain/advice/itemBuild';
+import { useGameData } from '../hooks/useGameData';
+import { useOfferEntryRoute } from '../hooks/useOfferEntryRoute';
+import { ROUTES } from '../navigation/routes';
+import { CameraIcon, EditIcon, SearchIcon } from '../theme/icons';
+
+const SEGMENT_LABELS = { rounds: 'Rounds', items: 'Items', bestAugments: 'Best augments' };
+const BEST_AUGMENTS_PER_TIER = 5;
+
+const MatchHubScreen = ({ navigation, match }) => {
+  const gameData = useGameData();
+  const offerEntryRoute = useOfferEntryRoute();
+  const [segment, setSegment] = useState('rounds');
+
+  const openScreen = (routeName, params) => navigation.navigate(routeName, { matchId: match.id, ...params });
+  const handleNextRound = () => openScreen(offerEntryRoute, { roundIndex: match.rounds.length });
+
+  const editButton = (
+    <IconButton icon={EditIcon} label="Edit champions" onPress={() => openScreen(ROUTES.editChampions)} />
+  );
+
+  const footer = (
+    <>
+      {offerEntryRoute === ROUTES.augmentScan ? (
+        <Button label="Scan augments" icon={CameraIcon} onPress={handleNextRound} />
+      ) : (
+        <Button label="Choose augments" icon={SearchIcon} onPress={handleNextRound} />
+      )}
+      <Button variant="plain" label="End match" onPress={() => openScreen(ROUTES.endMatch)} />
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Match" action={editButton} />} footer={footer}>
+      <MatchupCard roster={match} threats={getTeamThreats(match.enemyIds, gameData)} />
+      <SegmentedControl labels={SEGMENT_LABELS} selectedValue={segment} onChange={setSegment} />
+      {segment === 'rounds' && (
+        <RoundList rounds={match.rounds} onOpenRound={(roundIndex) => openScreen(ROUTES.pickResult, { roundIndex })} />
+      )}
+      {segment === 'items' && <ItemBuild stages={getItemBuild(match, gameData)} />}
+      {segment === 'bestAugments' && (
+        <BestAugments
+          listAugments={(tier) => getBestAugments({ tier, limit: BEST_AUGMENTS_PER_TIER }, match, gameData)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default MatchHubScreen;

@@ -1,0 +1,72 @@
+const sharedColors = {
+  transparent: 'transparent',
+  accentFill: '#00bf63',
+  onAccentFill: '#000000',
+  artwork: '#0a0a0a',
+  onArtwork: '#ffffff',
+  artworkShade: '#00000066',
+  scrim: '#000000b3',
+  indigo: '#6366f1',
+  orange: '#ea580c',
+  teal: '#0d9488',
+  red: '#dc2626',
+  slate: '#64748b',
+};
+
+export const THEME_COLORS = {
+  dark: {
+    ...sharedColors,
+    background: '#000000',
+    surface: '#1a1a1a',
+    sheet: '#1a1a1a',
+    text: '#ffffff',
+    textSecondary: '#a3a3a3',
+    cardBorder: '#3d3d3d',
+    divider: '#2e2e2e',
+    accent: '#00bf63',
+    accentTint: '#00210f',
+    accentGradient: ['#00391e', '#000a05'],
+    sweepGradient: ['#00bf6300', '#00bf6347', '#00bf6300'],
+    danger: '#ff6b6b',
+    dangerTint: '#2b1212',
+    warning: '#fbbf24',
+    warningTint: '#261d05',
+    primaryButton: '#eaf4f4',
+  },
+  light: {
+    ...sharedColors,
+    background: '#ffffff',
+    surface: '#f5f5f5',
+    sheet: '#ffffff',
+    text: '#0a0a0a',
+    textSecondary: '#666666',
+    cardBorder: '#1a1a1a',
+    divider: '#e0e0e0',
+    accent: '#007a3f',
+    accentTint: '#e3f6ec',
+    accentGradient: ['#d3f5e3', '#fbfefc'],
+    sweepGradient: ['#00bf6300', '#00bf6333', '#00bf6300'],
+    danger: '#c81e1e',
+    dangerTint: '#fdeaea',
+    warning: '#a14a06',
+    warningTint: '#fef4e2',
+    primaryButton: '#000000',
+  },
+};
+
+export const TIER_GRADIENTS = {
+  silver: ['#f1f5f9', '#94a3b8'],
+  gold: ['#fde68a', '#d99a1b'],
+  prismatic: ['#c4a7ff', '#7dd3fc', '#f9a8d4'],
+  retired: ['#a3a3a3', '#525252'],
+};
+
+export const CHAMPION_CLASS_COLORS = {
+  tank: '#0f766e',
+  fighter: '#c2410c',
+  mage: '#4f46e5',
+  marksman: '#15803d',
+  assassin: '#be123c',
+  support: '#9333ea',
+  retired: '#525252',
+};
