@@ -14,13 +14,21 @@ const matchTrailingName = (text, { entriesByKey }) => {
   return keys.flatMap((key) => entriesByKey.get(key) ?? []).find((entry) => !entry.isAlias);
 };
 
-/** Skins of one theme differ only in their last word, so a similar theme alone does not identify a champion. */
-const hasSimilarEnding = (text, skinName) => {
-  const lastWordKey = toNameKey(getLabelWords(skinName).slice(-1).join(''));
+const getEndingErrorRate = (textKey, nameKey) => {
+  const endingLengths = [nameKey.length - 1, nameKey.length, nameKey.length + 1];
+  return Math.min(...endingLengths.map((length) => distance(textKey.slice(-length), nameKey))) / nameKey.length;
+};
+
+/**
+ * Skins of one theme differ only in their last word, so a similar theme does not identify a champion. The end of
+ * `text` must resemble the last word of the matched skin name more than any other champion's name.
+ */
+const isConfirmedByEnding = (text, skinMatch, { primaryNames }) => {
   const textKey = toNameKey(getLabelWords(text).join(''));
-  const maxEditDistance = MAX_LAST_WORD_ERROR_RATE * lastWordKey.length;
-  const endingLengths = [lastWordKey.length - 1, lastWordKey.length, lastWordKey.length + 1];
-  return endingLengths.some((length) => distance(textKey.slice(-length), lastWordKey) <= maxEditDistance);
+  const errorRate = getEndingErrorRate(textKey, toNameKey(getLabelWords(skinMatch.text).slice(-1).join('')));
+  if (errorRate === 0) return true;
+  const isEquallyNear = ({ id, key }) => id !== skinMatch.id && getEndingErrorRate(textKey, key) <= errorRate;
+  return errorRate <= MAX_LAST_WORD_ERROR_RATE && !primaryNames.some(isEquallyNear);
 };
 
 /**
@@ -34,5 +42,5 @@ export const matchChampionLabel = (text, nameIndex) => {
   const trailingMatch = matchTrailingName(text, nameIndex);
   if (trailingMatch) return trailingMatch.id;
 
-  return match && (!match.isAlias || hasSimilarEnding(text, match.text)) ? match.id : null;
+  return match && (!match.isAlias || isConfirmedByEnding(text, match, nameIndex)) ? match.id : null;
 };

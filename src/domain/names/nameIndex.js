@@ -21,8 +21,11 @@ export const createNameIndex = (entities) => {
       (entriesByLength[key.length] ??= []).push(entry);
     }
   }
-  return { entriesByKey, entriesByLength };
+  const primaryNames = entities.map(({ id, name }) => ({ id, key: toNameKey(name) }));
+  return { entriesByKey, entriesByLength, primaryNames };
 };
+
+export const hasNameKey = (key, { entriesByKey }) => entriesByKey.has(key);
 
 const findNearestEntries = (key, { entriesByKey, entriesByLength }) => {
   if (entriesByKey.has(key)) return { entries: entriesByKey.get(key), editDistance: 0 };
@@ -51,9 +54,9 @@ export const matchNameKey = (key, nameIndex) => {
   return match && entries.every((entry) => entry.id === match.id) ? { ...match, editDistance } : null;
 };
 
-/** Whether another entity's name of at least `minKeyLength` starts or ends with the matched name. */
-export const isPartOfLongerName = (match, minKeyLength, { entriesByLength }) =>
+/** Whether another entity's name of at least `minKeyLength` starts or ends with `part.key`. */
+export const isPartOfLongerName = (part, minKeyLength, { entriesByLength }) =>
   entriesByLength
     .slice(minKeyLength)
     .flat()
-    .some(({ id, key }) => id !== match.id && (key.startsWith(match.key) || key.endsWith(match.key)));
+    .some(({ id, key }) => id !== part.id && (key.startsWith(part.key) || key.endsWith(part.key)));

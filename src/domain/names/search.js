@@ -43,7 +43,8 @@ const isTypo = (expectedKey, typedKey) => {
 
 const isMistypedName = (name, query) => [name.key, ...name.words].some((key) => isTypo(key, query.key));
 
-const isMistypedPrefix = (name, query) => isTypo(name.key.slice(0, query.key.length), query.key);
+const isMistypedPrefix = (name, { key }) =>
+  [key.length, key.length + 1].some((length) => isTypo(name.key.slice(0, length), key));
 
 const matchesAlias = ({ entity }, query) =>
   query.key.length >= MIN_FALLBACK_QUERY_LENGTH &&

@@ -1,8 +1,8 @@
-import { isPartOfLongerName, matchNameKey } from '../names/nameIndex.js';
+import { hasNameKey, isPartOfLongerName, matchNameKey } from '../names/nameIndex.js';
 import { sortByScore } from './collections.js';
 import { getBoxCenter, mergeBoxes } from './textLines.js';
 
-const MAX_LINE_SPACING_HEIGHTS = 1.8;
+const MAX_LINE_SPACING_HEIGHTS = 2.5;
 const MAX_WORD_GAP_HEIGHTS = 1;
 const MAX_SPURIOUS_CHARACTER_COUNT = 2;
 const QUEST_PREFIX = 'quest';
@@ -70,15 +70,16 @@ const isPossibleFragment = (line, lines, nameIndex) =>
     .map((other) => line.key.length + other.key.length - MAX_SPURIOUS_CHARACTER_COUNT)
     .some((minKeyLength) => isPartOfLongerName(line.match, minKeyLength, nameIndex));
 
-/** "Thresh" on a scoreboard is one edit from the augment "THRASH". */
-const isChampionName = (line, { championNameIndex }) =>
-  line.match.editDistance > 0 && championNameIndex.entriesByKey.has(line.key);
+/** A fuzzy match can be exactly another text: "Thresh" is not "THRASH", and "Stats on Stats on" lacks its last line. */
+const isOtherName = ({ key, match }, { championNameIndex, augmentNameIndex }) =>
+  match.editDistance > 0 &&
+  (hasNameKey(key, championNameIndex) || isPartOfLongerName({ id: match.id, key }, key.length, augmentNameIndex));
 
 /** Returns `lines` with wrapped and split titles joined, each with the `augmentId` that it names or null. */
 export const matchAugmentTitles = (lines, gameData) => {
   const nameIndex = gameData.augmentNameIndex;
   const matchedLines = lines.map((line) => ({ ...line, match: matchTitleKey(line.key, nameIndex) }));
   const joinedLines = joinTitleParts(matchedLines, nameIndex);
-  const isReliable = (line) => !isChampionName(line, gameData) && !isPossibleFragment(line, joinedLines, nameIndex);
+  const isReliable = (line) => !isOtherName(line, gameData) && !isPossibleFragment(line, joinedLines, nameIndex);
   return joinedLines.map((line) => ({ ...line, augmentId: line.match && isReliable(line) ? line.match.id : null }));
 };

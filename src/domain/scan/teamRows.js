@@ -1,6 +1,6 @@
 import { TEAM_SIZE } from '../gameRules.js';
 import { createRange, sortByScore, sumBy } from './collections.js';
-import { canFormRow, createAxis, filterLinesInBand, findCells } from './rowGeometry.js';
+import { canFormRow, createAxis, filterLinesInBand, findCells, getColumn, getLineInColumn } from './rowGeometry.js';
 
 // Offsets in pitches. A player name is 0.27 below its label, and only that position tells the two apart.
 const ROW_BAND = { minOffset: -0.05, maxOffset: 0.05 };
@@ -8,9 +8,13 @@ const BAND_BELOW = { minOffset: 0.2, maxOffset: 0.34 };
 const BAND_ABOVE = { minOffset: -0.34, maxOffset: -0.2 };
 
 const MIN_CELL_COUNT = 3;
-const MIN_CONFIRMING_CELL_COUNT = 2;
+const MIN_STACKED_PAIR_COUNT = 2;
 const MAX_ANCHOR_COUNT = 40;
+const CELL_SCORE = 2;
+const CHAMPION_SCORE = 0.5;
 const END_COLUMNS = createRange(MIN_CELL_COUNT - 1, TEAM_SIZE - 1);
+
+export const getCells = (row) => [...row.labels, ...row.playerNames];
 
 export const countChampions = (cells) => cells.filter((cell) => cell.line.championId).length;
 
@@ -26,15 +30,31 @@ const createAxes = (leftLine, rightLine, lines) => {
     .filter((axis) => findCells(axis, collinearLines, ROW_BAND).length >= MIN_CELL_COUNT);
 };
 
+/** Whether enough of `lowerCells` are directly below one of `upperCells` to be the player names of labels. */
+const areStacked = (upperCells, lowerCells) =>
+  lowerCells.filter(({ column }) => getLineInColumn(upperCells, column)).length >= MIN_STACKED_PAIR_COUNT;
+
+/** Also true below labels that were merged into one line, which is too wide to be a cell. */
+const isBelowLabel = (axis, { column }, linesAbove) =>
+  linesAbove.some(
+    ({ championId, center, box }) =>
+      championId && Math.abs(getColumn(axis, center) - column) * axis.pitch <= box.width / 2,
+  );
+
 const createTeamRow = (axis, lines) => {
-  const [above, cells, below] = [BAND_ABOVE, ROW_BAND, BAND_BELOW].map((band) => findCells(axis, lines, band));
-  if (below.length - above.length >= MIN_CONFIRMING_CELL_COUNT) return { axis, labels: cells, playerNames: below };
-  if (above.length - below.length >= MIN_CONFIRMING_CELL_COUNT) return { axis, labels: above, playerNames: cells };
-  return { axis, labels: cells, playerNames: [] };
+  const isInTeam = ({ column }) => column > axis.endColumn - TEAM_SIZE && column < TEAM_SIZE;
+  const [above, cells, below] = [BAND_ABOVE, ROW_BAND, BAND_BELOW].map((band) =>
+    findCells(axis, lines, band).filter(isInTeam),
+  );
+  if (areStacked(above, cells) && above.length >= below.length) return { axis, labels: above, playerNames: cells };
+
+  const linesAbove = filterLinesInBand(axis, lines, BAND_ABOVE);
+  if (cells.some((cell) => isBelowLabel(axis, cell, linesAbove))) return null;
+  return { axis, labels: cells, playerNames: areStacked(cells, below) ? below : [] };
 };
 
-const scoreTeamRow = ({ labels, playerNames }) =>
-  countChampions(labels) + sumBy([...labels, ...playerNames], (cell) => 1 - cell.columnError);
+const scoreTeamRow = (row) =>
+  sumBy(getCells(row), (cell) => CELL_SCORE - cell.error) + CHAMPION_SCORE * countChampions(row.labels);
 
 /**
  * Returns every candidate for a team's row of cards as `{ axis, labels, playerNames }`, best first. The `labels` of a
@@ -45,6 +65,6 @@ export const findTeamRows = (lines) => {
   const axes = anchors.flatMap((left) =>
     anchors.filter((right) => canFormRow(left, right)).flatMap((right) => createAxes(left, right, anchors)),
   );
-  const rows = axes.map((axis) => createTeamRow(axis, lines));
+  const rows = axes.map((axis) => createTeamRow(axis, lines)).filter(Boolean);
   return sortByScore(rows, scoreTeamRow);
 };

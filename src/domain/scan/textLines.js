@@ -4,7 +4,9 @@ import { sumBy } from './collections.js';
 // A game screen has fewer than 100 lines. These limits bound the parsing time of any other frame.
 const MAX_LINE_COUNT = 300;
 const MAX_TEXT_LENGTH = 120;
+
 const MIN_KEY_LENGTH = 2;
+const LETTER_PATTERN = /[a-z]/i;
 
 export const getBoxCenter = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
 
@@ -44,4 +46,4 @@ export const prepareLines = (recognizedLines) =>
     .sort(compareLines)
     .slice(0, MAX_LINE_COUNT)
     .map(({ text, box }) => ({ text: text.trim(), key: toNameKey(text), box, center: getBoxCenter(box) }))
-    .filter(({ key }) => key.length >= MIN_KEY_LENGTH);
+    .filter(({ text, key }) => key.length >= MIN_KEY_LENGTH && LETTER_PATTERN.test(text));

@@ -1,6 +1,6 @@
 import { MAX_OFFER_SIZE, MIN_OFFER_SIZE } from '../gameRules.js';
 import { createRange, sortByScore } from './collections.js';
-import { canFormRow, createAxis, findCells } from './rowGeometry.js';
+import { canFormRow, createAxis, findCells, fitKeystone } from './rowGeometry.js';
 import { getCharacterWidth } from './textLines.js';
 
 // Offsets in pitches. The tags are 0.08 below the title, and the first line of a wrapped title is 0.08 above it.
@@ -14,6 +14,7 @@ const TITLE_CLEARANCE_CHARACTERS = 8;
 
 const WORD_PATTERN = /[a-z]{3}/i;
 const SENTENCE_END_PATTERN = /[.,]$/;
+const MIN_HEADING_SIZE_RATIO = 1.5;
 const MIN_LONE_TITLE_KEY_LENGTH = 6;
 const MAX_ANCHOR_COUNT = 16;
 const END_COLUMNS = createRange(1, MAX_OFFER_SIZE - 1);
@@ -21,14 +22,17 @@ const END_COLUMNS = createRange(1, MAX_OFFER_SIZE - 1);
 /** False for counters, key hints and icons that were recognized as characters. */
 export const containsWord = (line) => WORD_PATTERN.test(line.text);
 
-/** A title is the first text of its card. A name under other text, or before a full stop, is usually a description. */
+const endsSentence = (line) => SENTENCE_END_PATTERN.test(line.text);
+
+/** A name that ends a sentence, or is below text of a similar or larger size, is usually part of a description. */
 const isHeading = (line, lines) => {
-  const clearance = TITLE_CLEARANCE_CHARACTERS * getCharacterWidth([line]);
+  const characterWidth = getCharacterWidth([line]);
   const isAbove = ({ center, box }) =>
     center.y < line.center.y &&
-    line.center.y - center.y <= clearance &&
+    line.center.y - center.y <= TITLE_CLEARANCE_CHARACTERS * characterWidth &&
     Math.abs(line.center.x - center.x) <= box.width / 2;
-  return !SENTENCE_END_PATTERN.test(line.text) && !lines.some((other) => isAbove(other) && containsWord(other));
+  const isSmaller = (other) => characterWidth >= MIN_HEADING_SIZE_RATIO * getCharacterWidth([other]);
+  return !endsSentence(line) && lines.filter(isAbove).filter(containsWord).every(isSmaller);
 };
 
 const createAxes = (firstLine, secondLine) =>
@@ -56,13 +60,24 @@ const createRows = (leftLines, rightLines, matchedLines) =>
     )
     .map((axis) => ({ axis, titles: findCells(axis, matchedLines, TITLE_BAND) }));
 
+/** Refits the axis through all the titles, so that it also locates a card beyond the outer ones. */
+const refitRow = ({ titles }) => {
+  const sortedTitles = sortByScore(titles, (cell) => -cell.column);
+  const cells = sortedTitles.map(({ line, column }) => ({ line, column: column - sortedTitles[0].column }));
+  const [first, second] = cells;
+  const last = cells[cells.length - 1];
+  const axis = createAxis(first.line.center, last.line.center, last.column);
+  return { axis: second === last ? axis : fitKeystone(axis, second.line.center, second.column), titles: cells };
+};
+
 const findMultipleTitleRow = (matchedLines, headings) => {
   const countHeadings = ({ titles }) => titles.filter(({ line }) => headings.includes(line)).length;
-  // Any two lines are collinear, so two names form a row only when both are headings.
-  const rows = createRows(matchedLines, matchedLines, matchedLines).filter(
-    (row) => row.titles.length >= MIN_OFFER_SIZE || countHeadings(row) === 2,
-  );
-  return sortByScore(rows, (row) => row.titles.length + countHeadings(row) + getPitchPlausibility(row))[0];
+  // Any two lines are collinear, so they must be headings. Three can be titles below another program's overlay.
+  const isTitleRow = (row) =>
+    countHeadings(row) > 1 || row.titles.filter(({ line }) => !endsSentence(line)).length >= MIN_OFFER_SIZE;
+  const scoreRow = (row) => row.titles.length + countHeadings(row) + getPitchPlausibility(row);
+  const [bestRow] = sortByScore(createRows(matchedLines, matchedLines, matchedLines).filter(isTitleRow), scoreRow);
+  return bestRow && refitRow(bestRow);
 };
 
 const createHorizontalRow = (title) => {
