@@ -49,7 +49,8 @@ export const useStreamCapture = () => {
   const [{ requestImage, handleFrame }] = useState(createFrameSampler);
 
   const output = useFrameOutput({
-    targetResolution: CommonResolutions.FHD_16_9,
+    // Android's preview is 4:3 whatever this output requests. A 16:9 frame would crop it and offset the highlights.
+    targetResolution: CommonResolutions.FHD_4_3,
     // Without physical rotation, Android converts portrait frames upside down. It rejects the default pixel format.
     enablePhysicalBufferRotation: true,
     pixelFormat: 'yuv',

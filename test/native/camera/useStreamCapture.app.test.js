@@ -18,9 +18,9 @@ describe('captureFrame in stream mode', () => {
     cameraView = await renderCameraView('stream');
   });
 
-  it('requests physically rotated full HD frames in YUV', () => {
+  it('requests physically rotated 4:3 frames in YUV', () => {
     expect(nativeCamera.frameOutputOptions).toMatchObject({
-      targetResolution: { width: 1080, height: 1920 },
+      targetResolution: { width: 1440, height: 1920 },
       pixelFormat: 'yuv',
       enablePhysicalBufferRotation: true,
     });
@@ -35,7 +35,7 @@ describe('captureFrame in stream mode', () => {
   it('returns the next frame as a JPEG data URI', async () => {
     await expect(captureNextFrame()).resolves.toEqual({
       uri: 'data:image/jpeg;base64,/9j/2Q==',
-      width: 1080,
+      width: 1440,
       height: 1920,
       previewRotationDegrees: 0,
     });

@@ -66,7 +66,7 @@ const copyToImage = ({ name, isDisposed, width, height }) => {
   return createImage({ width, height });
 };
 
-export const createFrame = () => createHybridObject('Frame', { width: 1080, height: 1920 });
+export const createFrame = () => createHybridObject('Frame', { width: 1440, height: 1920 });
 
 export const createPhoto = (size = { width: 3024, height: 4032 }) => {
   const toImageAsync = async () => {
