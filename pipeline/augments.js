@@ -25,7 +25,7 @@ const rowsSchema = createListSchema(
       .when('id', { is: isMayhemId, then: (schema) => schema.oneOf(Object.keys(TIER_BY_RARITY)) }),
     augmentDisplayTags: createListSchema(string()),
   }),
-);
+).min(1);
 
 /** A blank name or "???" normalizes to an empty string, which no scan can match. */
 const hasReadableName = (row) => toNameKey(row.nameTRA) !== '';

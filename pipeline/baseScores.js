@@ -1,4 +1,4 @@
-import { object, ref } from 'yup';
+import { object } from 'yup';
 import { createRecordSchema, integerSchema } from './schemas.js';
 
 const MIN_RATED_GAME_COUNT = 100;
@@ -7,7 +7,10 @@ const MEDIAN_SCORE = 50;
 const MAX_SCORE = 100;
 const SCORE_PER_PERCENTAGE_POINT = 5;
 
-const sampleSchema = object({ games: integerSchema.min(0), wins: integerSchema.min(0).max(ref('games')) });
+const sampleSchema = object({
+  games: integerSchema.min(0),
+  wins: integerSchema.min(0).when('games', ([games], schema) => (games >= 0 ? schema.max(games) : schema)),
+});
 const statisticsSchema = createRecordSchema(createRecordSchema(sampleSchema), { allowEmpty: false });
 
 export const getAugmentStatisticsPath = (statisticsPath) => `${statisticsPath}/hero_augments.json`;

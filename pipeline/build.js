@@ -5,14 +5,15 @@ import { DEFAULT_SOURCE_DIRECTORY } from './upstream.js';
 
 const OPTIONS = {
   source: { type: 'string', default: DEFAULT_SOURCE_DIRECTORY },
+  tables: { type: 'string', default: 'pipeline/tables' },
   output: { type: 'string', default: 'server/public' },
 };
 
 const reportWarning = (message) => console.warn(`Warning: ${message}`);
 
 try {
-  const { source, output } = parseArgs({ options: OPTIONS }).values;
-  const bundle = buildBundle({ sourceDirectory: source, reportWarning });
+  const { source, tables, output } = parseArgs({ options: OPTIONS }).values;
+  const bundle = buildBundle({ sourceDirectory: source, tableDirectory: tables, reportWarning });
   publishBundle(bundle, output);
   const rowCounts = ['champions', 'augments', 'ratings', 'items'].map((key) => `${bundle[key].length} ${key}`);
   console.log(`Published patch ${bundle.version} to ${output}: ${rowCounts.join(', ')}`);

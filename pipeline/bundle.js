@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { BUNDLE_SCHEMA_VERSION } from '../src/domain/bundleFormat.js';
 import { buildAugments } from './augments.js';
 import { validateBundle } from './bundleValidation.js';
@@ -10,10 +9,8 @@ import { buildRatings } from './ratings.js';
 import { readRelease } from './release.js';
 import { createSourceReader } from './sourceReader.js';
 
-const TABLE_DIRECTORY = fileURLToPath(new URL('tables', import.meta.url));
-
 /** Returns a validated bundle. `reportWarning(message)` receives each gap that a default fills. */
-export const buildBundle = ({ sourceDirectory, tableDirectory = TABLE_DIRECTORY, reportWarning }) => {
+export const buildBundle = ({ sourceDirectory, tableDirectory, reportWarning }) => {
   const readSource = createSourceReader(sourceDirectory);
   const readTable = createSourceReader(tableDirectory);
   const release = readRelease(sourceDirectory, readSource);

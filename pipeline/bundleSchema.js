@@ -59,6 +59,6 @@ export const bundleSchema = object({
       replaceItemId: numericIdSchema,
       withItemId: numericIdSchema,
     }),
-  }),
+  }).min(1),
   items: createRowsSchema({ ...namedFields, cost: integerSchema.min(0), iconUrl: urlSchema }),
 }).exact();

@@ -10,7 +10,7 @@ const deleteOtherBundles = (bundleDirectory, currentFileName) =>
     .filter((fileName) => BUNDLE_FILE_NAME_PATTERN.test(fileName) && fileName !== currentFileName)
     .forEach((fileName) => rmSync(path.join(bundleDirectory, fileName)));
 
-/** Writes the manifest last, so that it names a complete bundle at every instant. Returns the manifest. */
+/** Writes the manifest last, so that it names a complete bundle at every instant. */
 export const publishBundle = (bundle, outputDirectory) => {
   const bundleText = JSON.stringify(bundle);
   const digest = computeSha256(bundleText);
@@ -21,5 +21,4 @@ export const publishBundle = (bundle, outputDirectory) => {
   writeFileAtomically(path.join(bundleDirectory, fileName), bundleText);
   writeFileAtomically(path.join(outputDirectory, 'manifest.json'), `${JSON.stringify(manifest, null, 2)}\n`);
   deleteOtherBundles(bundleDirectory, fileName);
-  return manifest;
 };

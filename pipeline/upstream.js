@@ -10,5 +10,6 @@ export const UPSTREAM_URLS = {
 /** Maps `sourcePath`, which is relative to the source directory, to the URL that serves it. */
 export const getUpstreamUrl = (sourcePath, patch, upstreamUrls = UPSTREAM_URLS) => {
   const [sourceName, ...pathSegments] = sourcePath.split('/');
-  return [upstreamUrls[sourceName].replace('{patch}', patch), ...pathSegments].join('/');
+  const baseUrl = upstreamUrls[sourceName].replace('{patch}', patch).replace(/\/$/, '');
+  return [baseUrl, ...pathSegments.map(encodeURIComponent)].join('/');
 };
