@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+/** True in the iframe of DesktopFrame, where the panel is always visible and there is no sheet. */
+export const IS_IN_DESKTOP_FRAME = window.frameElement !== null;
+
 const INITIAL_STATE = {
   switches: {
     cameraPermission: 'undetermined',
@@ -12,7 +15,6 @@ const INITIAL_STATE = {
   hostSwitches: { fault: 'none', hasNewPatch: false },
   /** `{ uri, fileName, width, height }` of the image that replaces the sample in the next scan. */
   screenshot: null,
-  /** `{ tone, message }` for the panel's banner. */
   notice: null,
   isSheetOpen: false,
   isFileDialogOpen: false,
@@ -26,3 +28,6 @@ export const useSwitch = (name) => useDevStore((state) => state.switches[name]);
 
 export const setSwitch = (name, value) =>
   useDevStore.setState(({ switches }) => ({ switches: { ...switches, [name]: value }, notice: null }));
+
+/** Shows `{ tone, message }` in the panel, and opens the panel if it is closed. */
+export const showNotice = (notice) => useDevStore.setState({ notice, isSheetOpen: !IS_IN_DESKTOP_FRAME });

@@ -2,7 +2,7 @@ import { clear as clearBundleStore } from 'idb-keyval';
 import { useGameDataStore } from '../src/store/gameDataStore';
 import { deleteDatabase, openDatabase } from './adapters/database';
 import { httpClient } from './adapters/httpClient';
-import { setSwitch, useDevStore } from './devStore';
+import { setSwitch, showNotice, useDevStore } from './devStore';
 import { chooseImageFile, loadScreenshot } from './ocr/screenshotFile';
 import { insertSampleHistory } from './samples/history.mjs';
 
@@ -17,7 +17,7 @@ const withErrorNotice =
     try {
       await action(...parameters);
     } catch (error) {
-      setState({ notice: { tone: 'danger', message: error.message } });
+      showNotice({ tone: 'danger', message: error.message });
     }
   };
 

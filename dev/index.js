@@ -6,6 +6,7 @@ import { camera } from './adapters/camera';
 import { openDatabase } from './adapters/database';
 import { httpClient } from './adapters/httpClient';
 import { textRecognizer } from './adapters/textRecognizer';
+import { IS_IN_DESKTOP_FRAME } from './devStore';
 import { devTools } from './devTools';
 import DesktopFrame from './panel/DesktopFrame';
 import DevToolsSheet from './panel/DevToolsSheet';
@@ -19,13 +20,12 @@ const adapters = {
   textRecognizer,
 };
 
-const isInDesktopFrame = window.frameElement !== null;
-if (isInDesktopFrame) window.devTools = devTools;
+if (IS_IN_DESKTOP_FRAME) window.devTools = devTools;
 
 const Preview = () => (
   <>
     <App adapters={adapters} />
-    {!isInDesktopFrame && <DevToolsSheet />}
+    {!IS_IN_DESKTOP_FRAME && <DevToolsSheet />}
   </>
 );
 

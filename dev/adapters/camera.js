@@ -1,5 +1,5 @@
 import CameraView from '../camera/CameraView';
-import { setSwitch, useDevStore, useSwitch } from '../devStore';
+import { setSwitch, showNotice, useSwitch } from '../devStore';
 
 const SETTINGS_NOTICE = { tone: 'accent', message: 'A phone opens its settings here. Set the permission to Granted.' };
 
@@ -10,5 +10,5 @@ const usePermission = () => ({ status: useSwitch('cameraPermission'), requestPer
 export const camera = {
   CameraView,
   usePermission,
-  openSettings: () => useDevStore.setState({ isSheetOpen: window.frameElement === null, notice: SETTINGS_NOTICE }),
+  openSettings: () => showNotice(SETTINGS_NOTICE),
 };

@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { useDevStore } from '../devStore';
+import { showNotice, useDevStore } from '../devStore';
 
 const DATABASE_NAME = 'snappick.db';
 
@@ -13,9 +13,14 @@ const addWriteFault = (database) =>
     },
   });
 
+const handleOpenError = (error) => {
+  showNotice({ tone: 'danger', message: 'The database opens in one tab only. Close any other tab and reload.' });
+  throw error;
+};
+
 /** The app and the dev tools share one connection. */
 export const openDatabase = () => {
-  databasePromise ??= openDatabaseAsync(DATABASE_NAME).then(addWriteFault);
+  databasePromise ??= openDatabaseAsync(DATABASE_NAME).then(addWriteFault, handleOpenError);
   return databasePromise;
 };
 

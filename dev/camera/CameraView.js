@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getGuideSize } from '../../src/components/scan/guideSize';
+import { useDatabase } from '../../src/queries/useDatabase';
 import { useDevStore, useSwitch } from '../devStore';
+import { countPlayedMatches } from '../samples/history.mjs';
 import { SCENE_SIZE } from '../samples/sceneLayout.mjs';
 import LoadingScene from './LoadingScene';
 import OfferScene from './OfferScene';
@@ -24,13 +27,19 @@ const getFrameGeometry = (sceneSize, viewSize) => {
   return { width, height, previewRotationDegrees: 0, sceneOrigin };
 };
 
+const usePlayedMatchCount = () => {
+  const database = useDatabase();
+  return useQuery({ queryKey: ['playedMatchCount'], queryFn: () => countPlayedMatches(database) }).data;
+};
+
 /** Fits a scene into the app's guide frame. A scene's `captureScene()` returns `{ sampleLines }` or `{ uri }`. */
 const CameraView = ({ ref, mode, isActive, onReady, onError, style }) => {
   const isCameraMissing = useSwitch('isCameraMissing');
   const screenshot = useDevStore((state) => state.screenshot);
   const [viewSize, setViewSize] = useState(null);
   const sceneRef = useRef(null);
-  const hasLayout = viewSize !== null;
+  const matchIndex = usePlayedMatchCount();
+  const hasLoaded = viewSize !== null && matchIndex !== undefined;
   const Scene = screenshot ? ScreenshotScene : SAMPLE_SCENES[mode];
   const { width, height } = screenshot ?? SCENE_SIZE;
   const sceneSize = { width, height };
@@ -38,8 +47,8 @@ const CameraView = ({ ref, mode, isActive, onReady, onError, style }) => {
   const reportStatus = useEffectEvent((isMissing) => (isMissing ? onError(new Error('No camera device')) : onReady()));
 
   useEffect(() => {
-    if (isActive && hasLayout) reportStatus(isCameraMissing);
-  }, [isActive, hasLayout, isCameraMissing]);
+    if (isActive && hasLoaded) reportStatus(isCameraMissing);
+  }, [isActive, hasLoaded, isCameraMissing]);
 
   useImperativeHandle(ref, () => ({
     captureFrame: async () => ({ ...sceneRef.current.captureScene(), ...getFrameGeometry(sceneSize, viewSize) }),
@@ -50,9 +59,9 @@ const CameraView = ({ ref, mode, isActive, onReady, onError, style }) => {
 
   return (
     <View testID="stand-in-camera" onLayout={handleLayout} style={[styles.view, style]}>
-      {hasLayout && !isCameraMissing && (
+      {hasLoaded && !isCameraMissing && (
         <View style={[sceneSize, { transform: [{ scale: getSceneScale(sceneSize, viewSize) }] }]}>
-          <Scene ref={sceneRef} screenshot={screenshot} />
+          <Scene ref={sceneRef} screenshot={screenshot} matchIndex={matchIndex} />
         </View>
       )}
     </View>

@@ -1,11 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChampionPortrait from '../../src/components/artwork/ChampionPortrait';
 import { useGameData } from '../../src/hooks/useGameData';
-import { useDatabase } from '../../src/queries/useDatabase';
 import { useSwitch } from '../devStore';
-import { countPlayedMatches } from '../samples/history.mjs';
 import { createSampleLineup } from '../samples/lineup.mjs';
 import { layOutLoadingScreen } from '../samples/loadingLayout.mjs';
 import { toRecognizedLines } from '../samples/sceneLayout.mjs';
@@ -14,7 +11,7 @@ import SceneText from './SceneText';
 
 const GLARE_SLOT_INDEX = 8;
 
-const LoadingCards = ({ ref, matchIndex }) => {
+const LoadingScene = ({ ref, matchIndex }) => {
   const gameData = useGameData();
   const hasGlare = useSwitch('hasGlare');
   const lineup = createSampleLineup(matchIndex, gameData);
@@ -37,15 +34,6 @@ const LoadingCards = ({ ref, matchIndex }) => {
       <SceneText lines={lines} glareLine={lines.find((line) => line.isBlurred)} />
     </>
   );
-};
-
-const LoadingScene = ({ ref }) => {
-  const database = useDatabase();
-  const { data: matchCount } = useQuery({
-    queryKey: ['playedMatchCount'],
-    queryFn: () => countPlayedMatches(database),
-  });
-  return matchCount !== undefined && <LoadingCards ref={ref} matchIndex={matchCount} />;
 };
 
 export default LoadingScene;

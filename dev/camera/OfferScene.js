@@ -39,7 +39,7 @@ const OfferCards = ({ ref, match, roundIndex, cardCount }) => {
   useImperativeHandle(ref, () => ({
     /** Each capture brings one more title into focus. */
     captureScene: () => {
-      const nextCount = isPaused ? focusedCardCount : Math.min(focusedCardCount + 1, cards.length);
+      const nextCount = isPaused ? 0 : Math.min(focusedCardCount + 1, cards.length);
       setFocusedCardCount(nextCount);
       return { sampleLines: toRecognizedLines(getLines(nextCount)) };
     },

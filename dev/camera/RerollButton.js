@@ -16,7 +16,7 @@ const RerollButton = ({ cardIndex, isHighlighted, disabled, onPress }) => {
     >
       <View style={[styles.button, isFilled && styles.filled, disabled && styles.disabled]}>
         <AppIcon icon={RefreshIcon} size={11} tint={contentColor} />
-        <svg width={28} height={12}>
+        <svg aria-hidden width={28} height={12}>
           <text y={9.5} fontFamily={SCENE_FONT_FAMILY} fontSize={10} fill={contentColor}>
             Reroll
           </text>

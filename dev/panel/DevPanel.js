@@ -12,12 +12,6 @@ import { SPACING } from '../../src/theme/layout';
 import SwitchRow from './SwitchRow';
 
 const PERMISSION_LABELS = { undetermined: 'Ask', granted: 'Granted', denied: 'Denied' };
-const FAULT_LABELS = {
-  none: 'No fault',
-  delay: 'Slow download',
-  serverError: 'Error 500',
-  wrongChecksum: 'Wrong checksum',
-};
 
 const scrollIntoView = (element) => {
   element?.scrollIntoView({ block: 'nearest' });
@@ -26,6 +20,10 @@ const scrollIntoView = (element) => {
 const DevPanel = ({ devTools }) => {
   const { switches, hostSwitches, screenshot, notice } = useStore(devTools.store);
   const bindSwitch = (name) => ({ value: switches[name], onChange: (value) => devTools.setSwitch(name, value) });
+  const bindFault = (fault) => ({
+    value: hostSwitches.fault === fault,
+    onChange: (isOn) => devTools.syncHostSwitches({ fault: isOn ? fault : 'none' }),
+  });
 
   useEffect(() => {
     devTools.syncHostSwitches();
@@ -55,9 +53,24 @@ const DevPanel = ({ devTools }) => {
       </Section>
 
       <Section title="Camera">
-        <SwitchRow label="No camera" {...bindSwitch('isCameraMissing')} />
-        <SwitchRow label="Glare on one name" {...bindSwitch('hasGlare')} />
-        <SwitchRow label="Four cards" {...bindSwitch('hasFourCards')} />
+        <SplitRow>
+          <SwitchRow label="No camera" {...bindSwitch('isCameraMissing')} />
+          <SwitchRow label="Glare" {...bindSwitch('hasGlare')} />
+          <SwitchRow label="Four cards" {...bindSwitch('hasFourCards')} />
+        </SplitRow>
+      </Section>
+
+      <Section title="Next update check">
+        <SplitRow>
+          <SwitchRow
+            label="New patch"
+            value={hostSwitches.hasNewPatch}
+            onChange={(hasNewPatch) => devTools.syncHostSwitches({ hasNewPatch })}
+          />
+          <SwitchRow label="Slow download" {...bindFault('delay')} />
+          <SwitchRow label="Error 500" {...bindFault('serverError')} />
+          <SwitchRow label="Bad checksum" {...bindFault('wrongChecksum')} />
+        </SplitRow>
       </Section>
 
       <Section title="Stored data">
@@ -68,24 +81,6 @@ const DevPanel = ({ devTools }) => {
             <Button variant="outline" label="Age match 3 h" onPress={devTools.ageActiveMatch} />
           </SplitRow>
           <Button variant="outline" label="Reset all data" onPress={devTools.resetAllData} />
-        </View>
-      </Section>
-
-      <Section title="Data host">
-        <SwitchRow
-          label="New patch"
-          value={hostSwitches.hasNewPatch}
-          onChange={(hasNewPatch) => devTools.syncHostSwitches({ hasNewPatch })}
-        />
-        <View style={styles.stack}>
-          <SegmentedControl
-            labels={FAULT_LABELS}
-            selectedValue={hostSwitches.fault}
-            onChange={(fault) => devTools.syncHostSwitches({ fault })}
-          />
-          <AppText variant="caption" color="textSecondary">
-            Applies at the next update check: reload, or check in Settings.
-          </AppText>
         </View>
       </Section>
     </View>

@@ -26,7 +26,7 @@ const DevToolsSheet = () => {
         style={[styles.handle, { backgroundColor: screenshot ? colors.accentFill : colors.surface }]}
       >
         <AppText variant="tile" color={screenshot ? 'onAccentFill' : 'textSecondary'} style={styles.label}>
-          {screenshot ? 'Screenshot ready to scan' : 'Dev tools'}
+          {screenshot ? 'Screenshot ready' : 'Dev tools'}
         </AppText>
       </Pressable>
       <BottomSheet
@@ -45,7 +45,7 @@ const DevToolsSheet = () => {
 export default DevToolsSheet;
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', top: '14%', right: 0 },
+  anchor: { position: 'absolute', top: '10%', right: 0 },
   handle: { paddingVertical: SPACING.md, borderTopLeftRadius: SPACING.sm, borderBottomLeftRadius: SPACING.sm },
   label: { writingMode: 'vertical-rl', fontSize: 10, lineHeight: GUTTER - 2, letterSpacing: 0.4 },
 });

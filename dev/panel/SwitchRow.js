@@ -1,7 +1,7 @@
 import { StyleSheet, Switch, View } from 'react-native';
 import AppText from '../../src/components/common/AppText';
 import { useThemeColors } from '../../src/hooks/useThemeColors';
-import { MIN_TAP_SIZE, ROW } from '../../src/theme/layout';
+import { MIN_TAP_SIZE, ROW, SPACING } from '../../src/theme/layout';
 
 /** The `label` element makes the whole row toggle the switch. */
 const SwitchRow = ({ label, value, onChange }) => {
@@ -9,13 +9,13 @@ const SwitchRow = ({ label, value, onChange }) => {
   return (
     <label>
       <View style={styles.row}>
-        <AppText variant="smallStrong">{label}</AppText>
         <Switch
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.slate, true: colors.accentFill }}
           activeThumbColor={colors.onArtwork}
         />
+        <AppText variant="smallStrong">{label}</AppText>
       </View>
     </label>
   );
@@ -24,5 +24,5 @@ const SwitchRow = ({ label, value, onChange }) => {
 export default SwitchRow;
 
 const styles = StyleSheet.create({
-  row: { ...ROW, justifyContent: 'space-between', minHeight: MIN_TAP_SIZE, cursor: 'pointer' },
+  row: { ...ROW, gap: SPACING.sm, minWidth: 156, minHeight: MIN_TAP_SIZE, cursor: 'pointer' },
 });

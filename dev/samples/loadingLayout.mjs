@@ -5,11 +5,11 @@ import { createLine, getCardBox } from './sceneLayout.mjs';
 
 const CARD_GRID = { columnCount: TEAM_SIZE, pitch: 60, width: 56, height: 77 };
 const ROW_TOPS = [10, 93];
-const MAX_TEXT_WIDTH = 52;
+const MAX_TEXT_WIDTH = 49;
 const SKIN_NAME_STYLE = { offsetY: 53, fontSize: 6.5 };
 const PLAYER_NAME_STYLE = { offsetY: 68, fontSize: 5.5 };
 /** A longer name would be too small to read in the preview. */
-const MAX_SKIN_NAME_LENGTH = 16;
+const MAX_SKIN_NAME_LENGTH = 15;
 
 const pickSkinName = ({ name, aliases }, seed) => {
   const skinNames = aliases.filter((alias) => alias.endsWith(` ${name}`) && alias.length <= MAX_SKIN_NAME_LENGTH);

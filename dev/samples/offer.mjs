@@ -1,23 +1,25 @@
-import { AUGMENT_TIERS } from '../../src/domain/bundleFormat.js';
 import { getChosenAugmentIds } from '../../src/domain/match/offers.js';
 import { fillSlot } from '../../src/domain/match/slots.js';
+import { sortByScore } from '../../src/domain/scan/collections.js';
 import { shuffleStrings } from './random.mjs';
 
-/** Derived from the roster, because a match's id is random. */
-const getMatchSeed = (match) => `${match.myChampionId} against ${match.enemyIds}`;
+const ROUND_TIERS = ['prismatic', 'gold', 'silver', 'gold'];
 
 /** Lists the champion's rated augments of `tier` that are not taken yet, in the order that the round offers them. */
 const listCandidateIds = ({ match, roundIndex, tier }, gameData) => {
   const takenIds = getChosenAugmentIds(match.rounds);
-  const candidateIds = gameData
+  const ratings = gameData
     .getRatings(match.myChampionId)
-    .map((rating) => rating.augmentId)
-    .filter((augmentId) => gameData.getAugment(augmentId).tier === tier && !takenIds.includes(augmentId));
-  return shuffleStrings(candidateIds, `${getMatchSeed(match)}, round ${roundIndex}`);
+    .filter(({ augmentId }) => gameData.getAugment(augmentId).tier === tier && !takenIds.includes(augmentId));
+  const rankedIds = sortByScore(ratings, (rating) => rating.baseScore).map((rating) => rating.augmentId);
+  // The first round uses the higher-rated half, so a newcomer's first result is a recommendation.
+  const candidateIds = roundIndex === 0 ? rankedIds.slice(0, Math.ceil(rankedIds.length / 2)) : rankedIds;
+  // The seed is the roster, because a match's id is random.
+  return shuffleStrings(candidateIds, `${match.myChampionId} against ${match.enemyIds}, round ${roundIndex}`);
 };
 
 export const createSampleOffer = ({ match, roundIndex, cardCount }, gameData) => {
-  const tier = shuffleStrings(AUGMENT_TIERS, getMatchSeed(match))[roundIndex % AUGMENT_TIERS.length];
+  const tier = ROUND_TIERS[roundIndex % ROUND_TIERS.length];
   return listCandidateIds({ match, roundIndex, tier }, gameData).slice(0, cardCount);
 };
 
