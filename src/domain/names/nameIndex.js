@@ -27,14 +27,22 @@ export const createNameIndex = (entities) => {
 
 export const hasNameKey = (key, { entriesByKey }) => entriesByKey.has(key);
 
+const splitKey = (key, segmentCount) => {
+  const getBoundary = (index) => Math.floor((index * key.length) / segmentCount);
+  return Array.from({ length: segmentCount }, (_, index) => key.slice(getBoundary(index), getBoundary(index + 1)));
+};
+
 const findNearestEntries = (key, { entriesByKey, entriesByLength }) => {
   if (entriesByKey.has(key)) return { entries: entriesByKey.get(key), editDistance: 0 };
 
   let entries = [];
   let editDistance = getMaxEditDistance(key.length);
+  // N edits leave one of N + 1 segments intact, and a substring search costs far less than an edit distance.
+  const segments = splitKey(key, editDistance + 1);
   // The length difference is a lower bound of the edit distance.
   for (let length = key.length - editDistance; length <= key.length + editDistance; length += 1) {
     for (const entry of entriesByLength[length] ?? []) {
+      if (!segments.some((segment) => entry.key.includes(segment))) continue;
       const entryDistance = distance(key, entry.key);
       if (entryDistance > editDistance) continue;
       entries = entryDistance === editDistance ? [...entries, entry] : [entry];

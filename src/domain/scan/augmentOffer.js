@@ -5,8 +5,10 @@ import { findAlignedLines, findCells, getColumnCenter, getLineInColumn } from '.
 import { centerBoxAt, prepareLines } from './textLines.js';
 import { containsWord, findTitleRow, TITLE_BAND } from './titleRow.js';
 
+// Stricter than for a matched title, because a side panel taken for a fourth card keeps the offer incomplete.
+const UNMATCHED_TITLE_BAND = { ...TITLE_BAND, columnTolerance: 0.16 };
 // Offsets of a card's tags and description, in pitches.
-const BODY_BAND = { minOffset: TITLE_BAND.maxOffset, maxOffset: 0.45 };
+const BODY_BAND = { ...UNMATCHED_TITLE_BAND, minOffset: TITLE_BAND.maxOffset, maxOffset: 0.45 };
 // More than a player name that is visible beside the cards.
 const MIN_BODY_TEXT_WIDTH_PITCHES = 0.3;
 
@@ -49,7 +51,7 @@ export const parseAugmentOffer = (recognizedLines, gameData) => {
 
   const { axis, titles } = row;
   const wordLines = lines.filter(containsWord);
-  const rowCells = findCells(axis, wordLines, TITLE_BAND);
+  const rowCells = findCells(axis, wordLines, UNMATCHED_TITLE_BAND);
   const titleColumns = titles.map((cell) => cell.column);
   const cardColumns = [...rowCells.map((cell) => cell.column), ...findBodyColumns(axis, wordLines)];
   const columns = getOfferColumns(titleColumns, cardColumns);

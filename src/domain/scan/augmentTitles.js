@@ -4,6 +4,7 @@ import { getBoxCenter, mergeBoxes } from './textLines.js';
 
 const MAX_LINE_SPACING_HEIGHTS = 2.5;
 const MAX_WORD_GAP_HEIGHTS = 1;
+const MAX_PRECEDING_LINE_COUNT = 3;
 const MAX_SPURIOUS_CHARACTER_COUNT = 2;
 const QUEST_PREFIX = 'quest';
 
@@ -46,12 +47,16 @@ const joinLines = (first, second, nameIndex) => {
 const isBetterThanParts = (joinedLine) =>
   joinedLine.parts.every((part) => countMatchedCharacters(joinedLine) > countMatchedCharacters(part));
 
+const findPrecedingLines = (line, lines) => {
+  const getProximity = ({ center }) => -Math.hypot(center.x - line.center.x, center.y - line.center.y);
+  const precedingLines = lines.filter((other) => areConsecutive(other, line));
+  return sortByScore(precedingLines, getProximity).slice(0, MAX_PRECEDING_LINE_COUNT);
+};
+
 /** Replaces each pair of lines that matches a name better together than apart with one line. */
 const joinTitleParts = (lines, nameIndex) => {
   const joinedLines = lines
-    .flatMap((first) =>
-      lines.filter((second) => areConsecutive(first, second)).map((second) => joinLines(first, second, nameIndex)),
-    )
+    .flatMap((second) => findPrecedingLines(second, lines).map((first) => joinLines(first, second, nameIndex)))
     .filter(isBetterThanParts);
 
   const result = new Set(lines);

@@ -1,5 +1,6 @@
 // An axis is the coordinate system of a row of evenly spaced cards. Its unit is the pitch, the distance between two
 // adjacent cards. `column` runs along the row and `offset` runs downward from it, so neither depends on tilt or scale.
+// A band, `{ minOffset, maxOffset, columnTolerance? }`, is a strip parallel to the row.
 
 // A 12° camera tilt plus the convergence of perspective.
 const MAX_ROW_TILT_DEGREES = 20;
@@ -49,10 +50,10 @@ export const filterLinesInBand = (axis, lines, { minOffset, maxOffset }) =>
     return offset >= minOffset && offset <= maxOffset;
   });
 
-const createCell = (axis, line, { minOffset, maxOffset }) => {
+const createCell = (axis, line, { minOffset, maxOffset, columnTolerance = COLUMN_TOLERANCE_PITCHES }) => {
   const exactColumn = getColumn(axis, line.center);
   const column = Math.round(exactColumn);
-  const columnError = Math.abs(exactColumn - column) / COLUMN_TOLERANCE_PITCHES;
+  const columnError = Math.abs(exactColumn - column) / columnTolerance;
   const offsetError = Math.abs(2 * getOffset(axis, line.center) - minOffset - maxOffset) / (maxOffset - minOffset);
   return { line, column, error: Math.max(columnError, offsetError) };
 };

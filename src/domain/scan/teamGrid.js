@@ -1,6 +1,6 @@
 import { TEAM_SIZE } from '../gameRules.js';
 import { averageBy, sortByScore } from './collections.js';
-import { findAlignedLines, getColumn, getLineInColumn, getOffset, getTiltDegrees } from './rowGeometry.js';
+import { findAlignedLines, getColumn, getOffset, getTiltDegrees } from './rowGeometry.js';
 import { countChampions, findTeamRows, getCells } from './teamRows.js';
 
 const TEAM_DISTANCE_PITCHES = 1.77;
@@ -54,7 +54,7 @@ const pairRows = (row, otherRow, rowDistance) => {
 
 /** The game's layout: player names confirm one team's labels, and the other team is at a known distance. */
 const findScreenRows = (rows, lines) => {
-  const row = rows.find(hasPlayerNames);
+  const row = rows.find((candidate) => hasPlayerNames(candidate) && countChampions(candidate.labels) > 0);
   if (!row) return null;
   const otherRow = rows.find(
     (candidate) =>

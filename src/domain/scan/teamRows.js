@@ -8,6 +8,7 @@ const BAND_BELOW = { minOffset: 0.2, maxOffset: 0.34 };
 const BAND_ABOVE = { minOffset: -0.34, maxOffset: -0.2 };
 
 const MIN_CELL_COUNT = 3;
+const MAX_ROW_LINE_COUNT = 2 * TEAM_SIZE;
 const MIN_STACKED_PAIR_COUNT = 2;
 const MAX_ANCHOR_COUNT = 40;
 const CELL_SCORE = 2;
@@ -24,7 +25,7 @@ const createAxes = (leftLine, rightLine, lines) => {
   const collinearLines = filterLinesInBand(widestAxis, lines, ROW_BAND).filter(
     ({ center }) => center.x >= leftLine.center.x && center.x <= rightLine.center.x,
   );
-  if (collinearLines.length < MIN_CELL_COUNT) return [];
+  if (collinearLines.length < MIN_CELL_COUNT || collinearLines.length > MAX_ROW_LINE_COUNT) return [];
   return END_COLUMNS.map((endColumn) => createAxis(leftLine.center, rightLine.center, endColumn))
     .filter((axis) => axis.pitch >= Math.max(leftLine.box.width, rightLine.box.width))
     .filter((axis) => findCells(axis, collinearLines, ROW_BAND).length >= MIN_CELL_COUNT);

@@ -2,7 +2,7 @@ import { toNameKey } from '../names/normalization.js';
 import { sumBy } from './collections.js';
 
 // A game screen has fewer than 100 lines. These limits bound the parsing time of any other frame.
-const MAX_LINE_COUNT = 300;
+const MAX_LINE_COUNT = 150;
 const MAX_TEXT_LENGTH = 120;
 
 const MIN_KEY_LENGTH = 2;

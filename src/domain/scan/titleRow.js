@@ -15,12 +15,15 @@ const TITLE_CLEARANCE_CHARACTERS = 8;
 const WORD_PATTERN = /[a-z]{3}/i;
 const SENTENCE_END_PATTERN = /[.,]$/;
 const MIN_HEADING_SIZE_RATIO = 1.5;
-const MIN_LONE_TITLE_KEY_LENGTH = 6;
+const MAX_SHORT_KEY_LENGTH = 5;
 const MAX_ANCHOR_COUNT = 16;
 const END_COLUMNS = createRange(1, MAX_OFFER_SIZE - 1);
 
 /** False for counters, key hints and icons that were recognized as characters. */
 export const containsWord = (line) => WORD_PATTERN.test(line.text);
+
+/** A short name is a common word ("Power", "Stats"), and box padding inflates its character width. */
+const isShort = (line) => line.key.length <= MAX_SHORT_KEY_LENGTH;
 
 const endsSentence = (line) => SENTENCE_END_PATTERN.test(line.text);
 
@@ -31,7 +34,7 @@ const isHeading = (line, lines) => {
     center.y < line.center.y &&
     line.center.y - center.y <= TITLE_CLEARANCE_CHARACTERS * characterWidth &&
     Math.abs(line.center.x - center.x) <= box.width / 2;
-  const isSmaller = (other) => characterWidth >= MIN_HEADING_SIZE_RATIO * getCharacterWidth([other]);
+  const isSmaller = (other) => !isShort(line) && characterWidth >= MIN_HEADING_SIZE_RATIO * getCharacterWidth([other]);
   return !endsSentence(line) && lines.filter(isAbove).filter(containsWord).every(isSmaller);
 };
 
@@ -86,12 +89,12 @@ const createHorizontalRow = (title) => {
   return { axis, titles: [{ line: title, column: 0 }] };
 };
 
-/** Fits the row through an unmatched heading at card spacing. A short name alone ("Stats") is too common to trust. */
+/** Fits the row through an unmatched heading at card spacing. Without one, only a long name is a title. */
 const findSingleTitleRow = (title, lines) => {
   const headings = lines.filter((line) => containsWord(line) && isHeading(line, lines));
   const rows = [...createRows([title], headings, [title]), ...createRows(headings, [title], [title])];
   const [row] = sortByScore(rows.filter(hasCardPitch), getPitchPlausibility);
-  return row || title.key.length < MIN_LONE_TITLE_KEY_LENGTH ? row : createHorizontalRow(title);
+  return row || isShort(title) ? row : createHorizontalRow(title);
 };
 
 /** Returns `{ axis, titles }`, where `titles` are the cells that name an augment, or undefined when there is no row. */
