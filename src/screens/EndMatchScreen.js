@@ -15,6 +15,7 @@ import { getChosenAugmentIds } from '../domain/match/offers';
 import { useChampion } from '../hooks/useChampion';
 import { useTrackEvent } from '../hooks/useTrackEvent';
 import { ROUTES } from '../navigation/routes';
+import { findFailedMutation } from '../queries/mutations/findFailedMutation';
 import { useDeleteMatch } from '../queries/mutations/useDeleteMatch';
 import { useFinishMatch } from '../queries/mutations/useFinishMatch';
 import { useSaveHelpAnswer } from '../queries/mutations/useSaveHelpAnswer';
@@ -43,11 +44,11 @@ const EndMatchScreen = ({ navigation, route, match }) => {
   const finishMatch = useFinishMatch({ onSuccess: handleFinished });
   const saveHelpAnswer = useSaveHelpAnswer({ onSuccess: handleAnswerSaved });
   const deleteMatch = useDeleteMatch({ onSuccess: leaveMatch });
+  const failedMutation = findFailedMutation(deleteMatch, finishMatch);
 
   const footer = (
     <>
-      <SaveErrorBanner mutation={finishMatch} />
-      <SaveErrorBanner mutation={deleteMatch} />
+      {failedMutation && <SaveErrorBanner mutation={failedMutation} />}
       <Button variant="plain" label="Discard match" onPress={() => setVisibleSheet('discard')} />
     </>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
+import Card from '../components/common/Card';
 import Screen from '../components/common/Screen';
 import Section from '../components/common/Section';
 import Skeleton from '../components/common/Skeleton';
@@ -12,6 +13,7 @@ import GameDataNeeded from '../components/home/GameDataNeeded';
 import HomeHeader from '../components/home/HomeHeader';
 import IntroCard from '../components/home/IntroCard';
 import LinkCard from '../components/home/LinkCard';
+import Steps from '../components/home/Steps';
 import UpdateBanner from '../components/home/UpdateBanner';
 import { useCheckForUpdate } from '../hooks/useCheckForUpdate';
 import { ROUTES } from '../navigation/routes';
@@ -108,6 +110,13 @@ const HomeScreen = ({ navigation }) => {
           onPress={() => navigation.navigate(ROUTES.settings)}
         />
       </SplitRow>
+      {games.length === 0 && activeMatch && (
+        <Section title="How it works">
+          <Card>
+            <Steps />
+          </Card>
+        </Section>
+      )}
       {games.length > 0 && (
         <Section title="Recent games">
           {games.slice(0, RECENT_GAME_COUNT).map((game) => (

@@ -13,6 +13,7 @@ import ResultBadge from '../components/history/ResultBadge';
 import RoundCard from '../components/history/RoundCard';
 import ChampionHeading from '../components/match/ChampionHeading';
 import TeamRow from '../components/match/TeamRow';
+import { findFailedMutation } from '../queries/mutations/findFailedMutation';
 import { useDeleteMatch } from '../queries/mutations/useDeleteMatch';
 import { useUpdateResult } from '../queries/mutations/useUpdateResult';
 import { DeleteIcon, SparklesIcon } from '../theme/icons';
@@ -25,7 +26,7 @@ const MatchDetailScreen = ({ navigation, match }) => {
   const deleteMatch = useDeleteMatch({ onSuccess: () => navigation.goBack() });
 
   const deleteButton = <IconButton icon={DeleteIcon} label="Delete match" onPress={() => setIsSheetVisible(true)} />;
-  const failedMutation = [deleteMatch, updateResult].find((mutation) => mutation.isError);
+  const failedMutation = findFailedMutation(deleteMatch, updateResult);
 
   return (
     <Screen

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import Button from '../components/common/Button';
+import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import SegmentedControl from '../components/common/SegmentedControl';
 import BestAugments from '../components/match/BestAugments';
 import ItemBuild from '../components/match/ItemBuild';
-import MatchupCard from '../components/match/MatchupCard';
+import MatchupHeading from '../components/match/MatchupHeading';
 import RoundList from '../components/match/RoundList';
+import TeamRow from '../components/match/TeamRow';
 import { getBestAugments } from '../domain/advice/bestAugments';
-import { getTeamThreats } from '../domain/advice/enemyTags';
 import { getItemBuild } from '../domain/advice/itemBuild';
 import { useGameData } from '../hooks/useGameData';
 import { useOfferEntryRoute } from '../hooks/useOfferEntryRoute';
@@ -43,11 +44,23 @@ const MatchHubScreen = ({ navigation, match }) => {
   );
 
   return (
-    <Screen header={<ScreenHeader title="Match" action={editButton} />} footer={footer}>
-      <MatchupCard roster={match} threats={getTeamThreats(match.enemyIds, gameData)} />
-      <SegmentedControl labels={SEGMENT_LABELS} selectedValue={segment} onChange={setSegment} />
+    <Screen
+      header={<ScreenHeader title="Match" action={editButton} />}
+      toolbar={<SegmentedControl labels={SEGMENT_LABELS} selectedValue={segment} onChange={setSegment} />}
+      footer={footer}
+      scrollKey={segment}
+    >
       {segment === 'rounds' && (
-        <RoundList rounds={match.rounds} onOpenRound={(roundIndex) => openScreen(ROUTES.pickResult, { roundIndex })} />
+        <>
+          <Card>
+            <MatchupHeading roster={match} />
+            <TeamRow label="Against" championIds={match.enemyIds} />
+          </Card>
+          <RoundList
+            rounds={match.rounds}
+            onOpenRound={(roundIndex) => openScreen(ROUTES.pickResult, { roundIndex })}
+          />
+        </>
       )}
       {segment === 'items' && <ItemBuild stages={getItemBuild(match, gameData)} />}
       {segment === 'bestAugments' && (

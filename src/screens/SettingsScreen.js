@@ -9,6 +9,7 @@ import SettingsGroup from '../components/settings/SettingsGroup';
 import SettingsRow from '../components/settings/SettingsRow';
 import SwitchRow from '../components/settings/SwitchRow';
 import { useCheckForUpdate } from '../hooks/useCheckForUpdate';
+import { findFailedMutation } from '../queries/mutations/findFailedMutation';
 import { useClearHistory } from '../queries/mutations/useClearHistory';
 import { useUpdateAnalyticsEnabled } from '../queries/mutations/useUpdateAnalyticsEnabled';
 import { useAnalyticsEnabled } from '../queries/useAnalyticsEnabled';
@@ -29,7 +30,7 @@ const SettingsScreen = () => {
   const updateAnalyticsEnabled = useUpdateAnalyticsEnabled();
   const clearHistory = useClearHistory();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const failedMutation = [clearHistory, updateAnalyticsEnabled].find((mutation) => mutation.isError);
+  const failedMutation = findFailedMutation(clearHistory, updateAnalyticsEnabled);
 
   return (
     <Screen

@@ -32,7 +32,7 @@ const MonogramArtwork = ({ name, url, tint, size, style }) => {
           </Text>
         </Svg>
       </LinearGradient>
-      <RemoteImage url={url} />
+      <RemoteImage url={url} style={styles.image} />
     </View>
   );
 };
@@ -41,5 +41,7 @@ export default MonogramArtwork;
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden' },
+  // Crops the dark frame that is part of each champion and item image.
+  image: { transform: [{ scale: 1.14 }] },
   shade: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

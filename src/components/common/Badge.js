@@ -16,7 +16,7 @@ const Badge = ({ label, variant = 'neutral' }) => {
   const { fill, border, content } = VARIANT_COLORS[variant];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
-      <AppText variant="captionStrong" color={content}>
+      <AppText variant="captionStrong" color={content} isCentered>
         {label}
       </AppText>
     </View>

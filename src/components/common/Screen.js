@@ -5,19 +5,20 @@ import { GUTTER, MAX_CONTENT_WIDTH, SPACING } from '../../theme/layout';
 import AppText from './AppText';
 
 /**
- * `header` and `footer` are pinned. `note` sits above the footer but scrolls, which leaves room for large text.
- * Set `hasOwnScroll` when the child is a virtualized list.
+ * `header`, `toolbar` and `footer` are pinned. `note` sits above the footer but scrolls, which leaves room for large
+ * text. A new `scrollKey` resets the scroll position. Set `hasOwnScroll` when the child is a virtualized list.
  */
-const Screen = ({ header, footer, note, hasOwnScroll, children }) => {
+const Screen = ({ header, toolbar, footer, note, scrollKey, hasOwnScroll, children }) => {
   const colors = useThemeColors();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={styles.column}>
         {header}
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
         {hasOwnScroll ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+          <ScrollView key={scrollKey} style={styles.fill} contentContainerStyle={styles.content}>
             {children}
             {note && (
               <AppText variant="caption" color="textSecondary" isCentered style={styles.note}>
@@ -44,6 +45,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
+  toolbar: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   note: { marginTop: 'auto' },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

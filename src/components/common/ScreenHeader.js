@@ -31,7 +31,13 @@ const ScreenHeader = ({ title, action, onClose }) => {
 export default ScreenHeader;
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   title: { flex: 1, alignItems: 'center', gap: SPACING.xs },
   underline: { width: 54, height: 2, borderRadius: RADIUS.pill },
   action: { minWidth: MIN_TAP_SIZE },

@@ -15,7 +15,7 @@ const SearchField = ({ label, value, onChangeText, ...inputProps }) => {
       <AppIcon icon={SearchIcon} color="textSecondary" />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder="Type a name"
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accentFill}
         value={value}

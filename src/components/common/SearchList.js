@@ -10,6 +10,7 @@ import SearchField from './SearchField';
 
 /**
  * A searchable list of champions or augments. `getRowProps(entity)` supplies the ListRow props besides the title.
+ * `header` is hidden during a search, which leaves room for the results above the keyboard.
  * After a selection the keyboard stays open for the next one, unless `isLastSelection` is set.
  */
 const SearchList = ({ entities, label, header, autoFocus, isLastSelection, getRowProps, onSelect }) => {
@@ -27,7 +28,8 @@ const SearchList = ({ entities, label, header, autoFocus, isLastSelection, getRo
   };
 
   const handleSubmit = () => {
-    if (query.trim() !== '' && results.length > 0) handleSelect(results[0]);
+    const [bestMatch] = results;
+    if (query.trim() !== '' && bestMatch && !getRowProps(bestMatch).disabled) handleSelect(bestMatch);
   };
 
   return (
@@ -45,7 +47,7 @@ const SearchList = ({ entities, label, header, autoFocus, isLastSelection, getRo
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          {header}
+          <View style={query === '' ? styles.context : styles.hidden}>{header}</View>
           <SearchField
             ref={inputRef}
             label={label}
@@ -72,5 +74,7 @@ export default SearchList;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER },
+  context: { gap: SPACING.sm },
+  hidden: { display: 'none' },
   header: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

@@ -37,7 +37,7 @@ const HomeHeader = ({ version }) => {
 export default HomeHeader;
 
 const styles = StyleSheet.create({
-  header: { ...SPREAD_ROW, rowGap: SPACING.lg, marginBottom: SPACING.sm },
+  header: { ...SPREAD_ROW, rowGap: SPACING.lg, marginVertical: SPACING.sm },
   brand: { ...ROW, maxWidth: '100%' },
   logo: { padding: SPACING.sm, borderRadius: RADIUS.button },
   logoBrackets: { width: 28, height: 28 },

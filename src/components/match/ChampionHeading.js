@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
   heading: { ...SPREAD_ROW, rowGap: SPACING.md },
   champion: { ...WRAPPING_ROW, columnGap: SPACING.md, maxWidth: '100%' },
   name: { maxWidth: '100%' },
-  badges: { alignItems: 'flex-end', gap: SPACING.xs },
+  badges: { maxWidth: '100%', gap: SPACING.xs },
 });

@@ -7,7 +7,7 @@ import { wrapWords } from '../../utils/text';
 import MonogramArtwork from '../artwork/MonogramArtwork';
 import AppText from '../common/AppText';
 
-const NAME_LINE_LENGTH = 19;
+const NAME_LINE_LENGTH = 22;
 
 const ItemRow = ({ buildItem }) => {
   const colors = useThemeColors();

@@ -46,7 +46,7 @@ const UpcomingRoundRow = ({ roundIndex, level, isNext }) => {
         </AppText>
       </View>
       <AppText variant="small" color={color}>
-        {isNext ? `Next cards appear from level ${level}` : `Level ${level}`}
+        {isNext ? `Scan when your level ${level} cards appear` : `Level ${level}`}
       </AppText>
     </View>
   );

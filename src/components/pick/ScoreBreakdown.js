@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { WRAPPING_ROW } from '../../theme/layout';
+import { StyleSheet, View } from 'react-native';
+import { SPACING, WRAPPING_ROW } from '../../theme/layout';
 import { formatEnemyTagCount } from '../../utils/labels';
 import { formatSignedNumber } from '../../utils/text';
 import AppText from '../common/AppText';
@@ -14,8 +14,8 @@ const Term = ({ label, value, valueColor }) => (
 );
 
 const ScoreBreakdown = ({ card }) => (
-  <View style={WRAPPING_ROW}>
-    <Term label="Champion fit" value={card.baseScore} />
+  <View style={styles.terms}>
+    <Term label={card.isRated ? 'Champion fit' : 'Default score'} value={card.baseScore} />
     {card.adjustments.map((adjustment) => (
       <Term
         key={adjustment.enemyTag}
@@ -29,3 +29,7 @@ const ScoreBreakdown = ({ card }) => (
 );
 
 export default ScoreBreakdown;
+
+const styles = StyleSheet.create({
+  terms: { ...WRAPPING_ROW, columnGap: SPACING.lg },
+});

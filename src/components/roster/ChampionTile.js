@@ -64,9 +64,9 @@ const ChampionTile = ({ slotIndex, championId, isMe, onSelectMe, onEdit }) => {
 export default ChampionTile;
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '16%', minHeight: 148, borderRadius: RADIUS.tile, overflow: 'hidden' },
+  tile: { flexGrow: 1, minHeight: 148, borderRadius: RADIUS.tile, overflow: 'hidden' },
   emptyTile: { alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH, borderStyle: 'dashed' },
-  portraitButton: { justifyContent: 'flex-end', minHeight: 88 },
+  portraitButton: { justifyContent: 'flex-end', minWidth: 50, minHeight: 88 },
   portrait: { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 },
   namePlate: {
     flexGrow: 1,

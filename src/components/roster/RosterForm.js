@@ -5,12 +5,14 @@ import { countFilledSlots, fillSlot, findEmptySlotIndex } from '../../domain/mat
 import { formatCount } from '../../utils/text';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import Card from '../common/Card';
 import LabeledDivider from '../common/LabeledDivider';
 import SaveErrorBanner from '../common/SaveErrorBanner';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import SplitRow from '../common/SplitRow';
 import UnsavedChangesGuard from '../common/UnsavedChangesGuard';
+import MatchupHeading from '../match/MatchupHeading';
 import ChampionPicker from './ChampionPicker';
 import LineupRow from './LineupRow';
 
@@ -21,12 +23,16 @@ const getMissingStep = ({ championIds, myIndex }) => {
   return myIndex === null ? 'Tap your champion to start' : null;
 };
 
+/** The first tap on the player's own champion is not worth a confirmation, so it is not an edit. */
+const hasEdits = (lineup, initialLineup) =>
+  lineup.championIds.some((championId, index) => championId !== initialLineup.championIds[index]) ||
+  (initialLineup.myIndex !== null && lineup.myIndex !== initialLineup.myIndex);
+
 /** `saveRoster` is a mutation that takes `{ myChampionId, allyIds, enemyIds }`. */
 const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryButton }) => {
   const [lineup, setLineup] = useState(initialLineup);
   const [editedIndex, setEditedIndex] = useState(null);
   const missingStep = getMissingStep(lineup);
-  const hasChanges = lineup.championIds.some((championId, index) => championId !== initialLineup.championIds[index]);
 
   const updateLineup = (changes) => {
     setLineup({ ...lineup, ...changes });
@@ -71,6 +77,11 @@ const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryBu
           <AppText variant="heading">VS</AppText>
         </LabeledDivider>
         <LineupRow rowIndex={1} {...rowProps} />
+        {missingStep === null && (
+          <Card isHighlighted>
+            <MatchupHeading roster={convertLineupToRoster(lineup)} />
+          </Card>
+        )}
       </Screen>
       {editedIndex !== null && (
         <ChampionPicker
@@ -80,7 +91,10 @@ const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryBu
           onClose={() => setEditedIndex(null)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={hasChanges} message="The champions you chose here aren't saved yet." />
+      <UnsavedChangesGuard
+        hasChanges={hasEdits(lineup, initialLineup)}
+        message="The champions you chose here aren't saved yet."
+      />
     </>
   );
 };

@@ -9,7 +9,7 @@ import SplitRow from '../common/SplitRow';
 const NOTICES = {
   undetermined: {
     icon: CameraIcon,
-    title: 'Let Snappick read your screen',
+    title: 'Scan with your camera',
     message: 'Camera frames are read on this phone and are never stored or sent.',
     actionLabel: 'Continue',
   },

@@ -14,6 +14,8 @@ import AppText from '../common/AppText';
 
 /** The characters that fit across all the slots of a phone in portrait. */
 const ROW_CHARACTER_COUNT = 42;
+/** The share of the row that the slots divide equally. The rest is for the gaps and for a long name. */
+const SLOTS_WIDTH_PERCENT = 88;
 
 const FilledSlot = ({ augmentId, maxLineLength }) => {
   const { name } = useAugment(augmentId);
@@ -43,7 +45,7 @@ const OfferSlot = ({ augmentId, position, isSelected, onPress }) => {
   const positionLabel = getPositionLabel(position);
   const style = [
     styles.slot,
-    { minWidth: `${86 / position.offerSize}%` },
+    { minWidth: `${SLOTS_WIDTH_PERCENT / position.offerSize}%` },
     augmentId ? { borderColor: colors.accent } : { borderColor: colors.textSecondary, borderStyle: 'dashed' },
     isSelected && { borderColor: colors.text, borderStyle: 'solid', backgroundColor: colors.surface },
   ];
