@@ -16,6 +16,7 @@ const INITIAL_STATE = {
   /** `{ uri, fileName, width, height }` of the image that replaces the sample in the next scan. */
   screenshot: null,
   notice: null,
+  isBusy: false,
   isSheetOpen: false,
   isFileDialogOpen: false,
 };

@@ -17,6 +17,7 @@ const withErrorNotice =
     try {
       await action(...parameters);
     } catch (error) {
+      setState({ isBusy: false });
       showNotice({ tone: 'danger', message: error.message });
     }
   };
@@ -24,6 +25,7 @@ const withErrorNotice =
 /** The app caches its queries, so it must restart to see a write that it did not make. */
 const withReload = (action) =>
   withErrorNotice(async () => {
+    setState({ isBusy: true });
     await action();
     window.location.reload();
   });

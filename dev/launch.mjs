@@ -7,6 +7,7 @@ import { createOcrFilesRouter } from './launcher/ocrFiles.mjs';
 import { assertPortIsFree, LOOPBACK_ADDRESS, readPort, startServer } from './launcher/ports.mjs';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+const PARENT_POLL_INTERVAL_MS = 500;
 
 const startExpo = (port, hostUrl) =>
   spawn(process.execPath, [EXPO_CLI_PATH, 'start', import.meta.dirname, '--localhost', '--port', String(port)], {
@@ -22,6 +23,11 @@ const startExpo = (port, hostUrl) =>
     },
   });
 
+const addParentExitListener = (listener) => {
+  const parentPid = process.ppid;
+  setInterval(() => process.ppid !== parentPid && listener(), PARENT_POLL_INTERVAL_MS);
+};
+
 try {
   await assertPortIsFree('PORT');
   await startServer('DATA_HOST_PORT', express().use('/ocr', createOcrFilesRouter()).use(createStandInHost()));
@@ -33,7 +39,10 @@ try {
 const previewPort = readPort('PORT');
 const dataHostUrl = `http://${LOOPBACK_ADDRESS}:${readPort('DATA_HOST_PORT')}`;
 const expoProcess = startExpo(previewPort, dataHostUrl);
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expoProcess.kill());
+const stopExpo = () => expoProcess.kill();
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopExpo);
+// npm sends SIGTERM only to the script's shell, and dash exits without forwarding it.
+if (process.env.npm_lifecycle_event === 'dev') addParentExitListener(stopExpo);
 
 console.log(`
   Snappick:  http://localhost:${previewPort}

@@ -31,14 +31,14 @@ const OfferCard = ({ augmentId, box, children }) => {
 export default OfferCard;
 
 const styles = StyleSheet.create({
-  border: { height: '100%', padding: 2.5, borderRadius: 10 },
+  border: { height: '100%', padding: 2, borderRadius: 10 },
   face: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingTop: 14,
     paddingBottom: 10,
-    borderRadius: 7.5,
+    borderRadius: 8,
     backgroundColor: SCENE_COLORS.card,
   },
   description: { alignSelf: 'stretch', alignItems: 'center', gap: 3.5 },

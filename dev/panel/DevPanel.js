@@ -18,7 +18,7 @@ const scrollIntoView = (element) => {
 };
 
 const DevPanel = ({ devTools }) => {
-  const { switches, hostSwitches, screenshot, notice } = useStore(devTools.store);
+  const { switches, hostSwitches, screenshot, notice, isBusy } = useStore(devTools.store);
   const bindSwitch = (name) => ({ value: switches[name], onChange: (value) => devTools.setSwitch(name, value) });
   const bindFault = (fault) => ({
     value: hostSwitches.fault === fault,
@@ -77,10 +77,10 @@ const DevPanel = ({ devTools }) => {
         <SwitchRow label="Fail database writes" {...bindSwitch('shouldFailWrites')} />
         <View style={styles.stack}>
           <SplitRow>
-            <Button variant="outline" label="Seed history" onPress={devTools.seedHistory} />
-            <Button variant="outline" label="Age match 3 h" onPress={devTools.ageActiveMatch} />
+            <Button variant="outline" label="Seed history" disabled={isBusy} onPress={devTools.seedHistory} />
+            <Button variant="outline" label="Age match 3 h" disabled={isBusy} onPress={devTools.ageActiveMatch} />
           </SplitRow>
-          <Button variant="outline" label="Reset all data" onPress={devTools.resetAllData} />
+          <Button variant="outline" label="Reset all data" disabled={isBusy} onPress={devTools.resetAllData} />
         </View>
       </Section>
     </View>

@@ -35,21 +35,27 @@ const insertSampleMatch = async (database, gameData, { id, createdAt, roster }) 
   await updateResult(database, { matchId: id, result: getRandomFraction(id) < WIN_PROBABILITY ? 'win' : 'loss' });
 };
 
-/** Adds finished matches from the days before `nowMs`. A second call replaces them. */
-export const insertSampleHistory = async (database, gameData, nowMs) => {
+const insertSampleMatches = async (database, gameData, nowMs) => {
   // Each match is inserted as active and the schema allows only one, so the player's match has a result meanwhile.
   const activeMatch = await getActiveMatch(database);
   if (activeMatch) await updateResult(database, { matchId: activeMatch.id, result: 'loss' });
-  try {
-    for (let index = 0; index < MATCH_COUNT; index += 1) {
-      const ageMs = Math.floor(index / MATCHES_PER_DAY) * DAY_MS + (1 + (index % MATCHES_PER_DAY)) * MATCH_INTERVAL_MS;
-      // Negative indexes keep these lineups distinct from the camera's.
-      const roster = convertLineupToRoster(createSampleLineup(-1 - index, gameData));
-      await insertSampleMatch(database, gameData, { id: `${ID_PREFIX}${index}`, createdAt: nowMs - ageMs, roster });
-    }
-  } finally {
-    if (activeMatch) await updateResult(database, { matchId: activeMatch.id, result: null });
+  for (let index = 0; index < MATCH_COUNT; index += 1) {
+    const ageMs = Math.floor(index / MATCHES_PER_DAY) * DAY_MS + (1 + (index % MATCHES_PER_DAY)) * MATCH_INTERVAL_MS;
+    // Negative indexes keep these lineups distinct from the camera's.
+    const roster = convertLineupToRoster(createSampleLineup(-1 - index, gameData));
+    const id = `${ID_PREFIX}${MATCH_COUNT - 1 - index}`;
+    await insertSampleMatch(database, gameData, { id, createdAt: nowMs - ageMs, roster });
   }
+  if (activeMatch) await updateResult(database, { matchId: activeMatch.id, result: null });
+};
+
+/** Adds finished matches from the days before `nowMs`, in one transaction. A second call replaces them. */
+export const insertSampleHistory = (database, gameData, nowMs) => {
+  // insertRound starts a transaction of its own, and SQLite does not nest them.
+  const transaction = Object.assign(Object.create(database), {
+    withTransactionAsync: (runStatements) => runStatements(),
+  });
+  return database.withTransactionAsync(() => insertSampleMatches(transaction, gameData, nowMs));
 };
 
 /** Counts the stored matches other than the sample history. */
