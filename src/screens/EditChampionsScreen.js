@@ -4,7 +4,10 @@ import { ROUTES } from '../navigation/routes';
 import { useUpdateRoster } from '../queries/mutations/useUpdateRoster';
 
 const EditChampionsScreen = ({ navigation, match }) => {
-  const updateRoster = useUpdateRoster({ onSuccess: () => navigation.popTo(ROUTES.matchHub, { matchId: match.id }) });
+  const updateRoster = useUpdateRoster({
+    matchId: match.id,
+    onSuccess: () => navigation.popTo(ROUTES.matchHub, { matchId: match.id }),
+  });
   return (
     <RosterForm
       title="Edit champions"

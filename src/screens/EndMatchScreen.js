@@ -13,6 +13,7 @@ import HelpPromptSheet from '../components/match/HelpPromptSheet';
 import ResultButtons from '../components/match/ResultButtons';
 import { getChosenAugmentIds } from '../domain/match/offers';
 import { useChampion } from '../hooks/useChampion';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useTrackEvent } from '../hooks/useTrackEvent';
 import { ROUTES } from '../navigation/routes';
 import { findFailedMutation } from '../queries/mutations/findFailedMutation';
@@ -24,6 +25,7 @@ import { formatCount } from '../utils/text';
 
 const EndMatchScreen = ({ navigation, route, match }) => {
   const champion = useChampion(match.myChampionId);
+  const isLandscape = useIsLandscape();
   const trackEvent = useTrackEvent();
   const [visibleSheet, setVisibleSheet] = useState(null);
 
@@ -49,6 +51,10 @@ const EndMatchScreen = ({ navigation, route, match }) => {
   const footer = (
     <>
       {failedMutation && <SaveErrorBanner mutation={failedMutation} />}
+      <ResultButtons
+        savedResult={match.result}
+        onSelect={(result) => finishMatch.mutate({ matchId: match.id, result })}
+      />
       <Button variant="plain" label="Discard match" onPress={() => setVisibleSheet('discard')} />
     </>
   );
@@ -56,9 +62,11 @@ const EndMatchScreen = ({ navigation, route, match }) => {
   return (
     <Screen header={<ScreenHeader title="End match" />} footer={footer}>
       <View style={styles.summary}>
-        <CornerBrackets size={22} radius={10} style={styles.portrait}>
-          <ChampionPortrait championId={match.myChampionId} size={112} />
-        </CornerBrackets>
+        {!isLandscape && (
+          <CornerBrackets size={22} radius={10} style={styles.portrait}>
+            <ChampionPortrait championId={match.myChampionId} size={112} />
+          </CornerBrackets>
+        )}
         <AppText variant="headline" role="heading" isCentered>
           How did it go?
         </AppText>
@@ -67,10 +75,6 @@ const EndMatchScreen = ({ navigation, route, match }) => {
         </AppText>
         <AugmentIconRow augmentIds={getChosenAugmentIds(match.rounds)} />
       </View>
-      <ResultButtons
-        savedResult={match.result}
-        onSelect={(result) => finishMatch.mutate({ matchId: match.id, result })}
-      />
       <HelpPromptSheet
         isVisible={visibleSheet === 'help'}
         topAugmentIds={match.rounds.map((round) => round.topId)}

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import Button from '../components/common/Button';
 import Card from '../components/common/Card';
 import IconButton from '../components/common/IconButton';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import SegmentedControl from '../components/common/SegmentedControl';
+import SplitRow from '../components/common/SplitRow';
 import BestAugments from '../components/match/BestAugments';
 import ItemBuild from '../components/match/ItemBuild';
 import MatchupHeading from '../components/match/MatchupHeading';
@@ -13,6 +14,7 @@ import TeamRow from '../components/match/TeamRow';
 import { getBestAugments } from '../domain/advice/bestAugments';
 import { getItemBuild } from '../domain/advice/itemBuild';
 import { useGameData } from '../hooks/useGameData';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useOfferEntryRoute } from '../hooks/useOfferEntryRoute';
 import { ROUTES } from '../navigation/routes';
 import { CameraIcon, EditIcon, SearchIcon } from '../theme/icons';
@@ -22,6 +24,7 @@ const BEST_AUGMENTS_PER_TIER = 5;
 
 const MatchHubScreen = ({ navigation, match }) => {
   const gameData = useGameData();
+  const isLandscape = useIsLandscape();
   const offerEntryRoute = useOfferEntryRoute();
   const [segment, setSegment] = useState('rounds');
 
@@ -32,15 +35,16 @@ const MatchHubScreen = ({ navigation, match }) => {
     <IconButton icon={EditIcon} label="Edit champions" onPress={() => openScreen(ROUTES.editChampions)} />
   );
 
+  const FooterLayout = isLandscape ? SplitRow : Fragment;
   const footer = (
-    <>
+    <FooterLayout>
       {offerEntryRoute === ROUTES.augmentScan ? (
         <Button label="Scan augments" icon={CameraIcon} onPress={handleNextRound} />
       ) : (
         <Button label="Choose augments" icon={SearchIcon} onPress={handleNextRound} />
       )}
       <Button variant="plain" label="End match" onPress={() => openScreen(ROUTES.endMatch)} />
-    </>
+    </FooterLayout>
   );
 
   return (

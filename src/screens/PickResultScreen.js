@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import IconButton from '../components/common/IconButton';
 import SaveErrorBanner from '../components/common/SaveErrorBanner';
@@ -52,11 +53,7 @@ const PickResultScreen = ({ navigation, route, match }) => {
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={getRoundLabel(roundIndex)} action={correctButton} />}
-      footer={footer}
-      note={round.chosenId ? 'Your pick is saved' : 'Tap the augment you took'}
-    >
+    <Screen header={<ScreenHeader title={getRoundLabel(roundIndex)} action={correctButton} />} footer={footer}>
       <View role="radiogroup" style={[styles.cards, isLandscape && styles.landscapeCards]}>
         <View style={isLandscape && styles.landscapeColumn}>
           <TopPickCard
@@ -71,6 +68,9 @@ const PickResultScreen = ({ navigation, route, match }) => {
           {otherCards.map((card) => (
             <RunnerUpCard key={card.augmentId} card={card} onPress={() => handleChoose(card)} />
           ))}
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {round.chosenId ? 'Your pick is saved' : 'Tap the augment you took'}
+          </AppText>
         </View>
       </View>
     </Screen>

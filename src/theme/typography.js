@@ -1,6 +1,9 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
+import { getLongestWordLength } from '../utils/text';
+
+const MAX_TITLE_WORD_LENGTH = 10;
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Sora_700Bold };
 
@@ -28,3 +31,6 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
 };
+
+/** The variant for a prominent name. A long word in the title size would split on a narrow phone with large text. */
+export const getNameVariant = (name) => (getLongestWordLength(name) > MAX_TITLE_WORD_LENGTH ? 'heading' : 'title');

@@ -4,6 +4,8 @@ export const formatSignedNumber = (value) => (value < 0 ? `−${-value}` : `+${v
 
 export const capitalizeWord = (word) => word.charAt(0).toUpperCase() + word.slice(1);
 
+export const getLongestWordLength = (text) => Math.max(...text.split(' ').map((word) => word.length));
+
 /** "Miss Fortune" gives "MF", "Jinx" gives "Ji". */
 export const getMonogram = (name) => {
   const initials = name.match(/(^| )[A-Z]/g) ?? [];

@@ -1,10 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppDriver } from './AppDriver.js';
 
-/** Stands in for the system font size, which react-native-web ignores. SVG text is artwork and keeps its size. */
+/** Stands in for the system font size, which react-native-web ignores. Artwork and the camera scene keep their size. */
 const applyTextScale = (percent) => {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(`body { text-size-adjust: ${percent}%; } svg { text-size-adjust: 100%; }`);
+  styleSheet.replaceSync(
+    `body { text-size-adjust: ${percent}%; } svg, [data-testid=stand-in-camera] { text-size-adjust: 100%; }`,
+  );
   document.adoptedStyleSheets.push(styleSheet);
 };
 

@@ -4,7 +4,9 @@ export const findLayoutFaults = () => {
   const TOLERANCE = 1.5;
   const CONTROL_SELECTOR = '[role=button], [role=link], [role=tab], [role=radio], [role=switch], input';
 
-  const isShown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true], [data-testid^=dev-]');
+  const isShown = (element) =>
+    element.checkVisibility() &&
+    !element.closest('[aria-hidden=true], [data-testid=dev-tools], [data-testid=stand-in-camera]');
 
   const isInsideAncestors = (rect, element, isInScrollView = false) => {
     if (element === document.body) return true;
@@ -20,12 +22,13 @@ export const findLayoutFaults = () => {
   };
 
   const findWordFaults = (textNode) =>
-    [...textNode.data.matchAll(/[^\s/-]+/g)].flatMap(({ 0: word, index }) => {
+    [...textNode.data.matchAll(/[^\s-]+/g)].flatMap(({ 0: word, index }) => {
       const range = new Range();
       range.setStart(textNode, index);
       range.setEnd(textNode, index + word.length);
       const rects = [...range.getClientRects()].filter((rect) => rect.width > 0);
-      if (rects.length > 1) return [`"${word}" is split across lines`];
+      const isUrl = word.includes('/');
+      if (rects.length > 1 && !isUrl) return [`"${word}" is split across lines`];
       return rects.every((rect) => isInsideAncestors(rect, textNode.parentElement)) ? [] : [`"${word}" overflows`];
     });
 

@@ -18,7 +18,7 @@ const CornerBrackets = ({ size = 12, radius = 3, strokeWidth = 2, color = 'accen
   return (
     <View style={[styles.frame, style]}>
       {CORNER_STYLES.map((cornerStyle, index) => (
-        <View key={index} style={[styles.corner, cornerStyle]}>
+        <View key={index} aria-hidden style={[styles.corner, cornerStyle]}>
           <Svg width={size} height={size}>
             <Path d={path} fill="none" stroke={colors[color]} strokeWidth={strokeWidth} strokeLinecap="round" />
           </Svg>

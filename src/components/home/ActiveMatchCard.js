@@ -3,6 +3,7 @@ import { isMatchStale } from '../../domain/match/staleness';
 import { useChampion } from '../../hooks/useChampion';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { SPACING, SPREAD_ROW, WRAPPING_ROW } from '../../theme/layout';
+import { getNameVariant } from '../../theme/typography';
 import { formatElapsedTime } from '../../utils/dates';
 import ChampionPortrait from '../artwork/ChampionPortrait';
 import AppText from '../common/AppText';
@@ -27,7 +28,7 @@ const ActiveMatchCard = ({ match, onResume, onEnd }) => {
       <View style={styles.matchup}>
         <ChampionPortrait championId={match.myChampionId} size={62} />
         <View style={styles.details}>
-          <AppText variant="title">{champion.name}</AppText>
+          <AppText variant={getNameVariant(champion.name)}>{champion.name}</AppText>
           <View style={styles.opponents}>
             <AppText variant="caption" color="textSecondary">
               vs

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useChampion } from '../../hooks/useChampion';
 import { SPACING, SPREAD_ROW, WRAPPING_ROW } from '../../theme/layout';
+import { getNameVariant } from '../../theme/typography';
 import ChampionPortrait from '../artwork/ChampionPortrait';
 import AppText from '../common/AppText';
 import SectionLabel from '../common/SectionLabel';
@@ -14,7 +15,7 @@ const ChampionHeading = ({ championId, children }) => {
         <ChampionPortrait championId={championId} size={54} />
         <View style={styles.name}>
           <SectionLabel>You</SectionLabel>
-          <AppText variant="title">{name}</AppText>
+          <AppText variant={getNameVariant(name)}>{name}</AppText>
         </View>
       </View>
       <View style={styles.badges}>{children}</View>

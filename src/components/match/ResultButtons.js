@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    minHeight: 140,
+    minHeight: 116,
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },

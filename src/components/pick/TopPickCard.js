@@ -3,6 +3,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAugment } from '../../hooks/useAugment';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { RADIUS, ROW, SPACING, SPREAD_ROW, WRAPPING_ROW } from '../../theme/layout';
+import { getNameVariant } from '../../theme/typography';
 import { getPositionLabel } from '../../utils/labels';
 import { capitalizeWord, wrapWords } from '../../utils/text';
 import AugmentIcon from '../artwork/AugmentIcon';
@@ -62,7 +63,7 @@ const TopPickCard = ({ card, round, isCompact, onPress }) => {
         <View style={styles.summary}>
           <AugmentIcon augmentId={card.augmentId} size={isCompact ? 56 : 72} />
           <View style={styles.name}>
-            <AppText variant="title">
+            <AppText variant={getNameVariant(name)}>
               {wrapWords(name, isCompact ? COMPACT_NAME_LINE_LENGTH : NAME_LINE_LENGTH)}
             </AppText>
             <AppText variant="caption" color="textSecondary">

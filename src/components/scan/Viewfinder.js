@@ -7,7 +7,7 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { projectBoxToPreview } from '../../domain/preview/projection';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { GUTTER, RADIUS, SPACING } from '../../theme/layout';
+import { RADIUS, SPACING } from '../../theme/layout';
 import AppText from '../common/AppText';
 import CornerBrackets from '../common/CornerBrackets';
 import ScreenHeader from '../common/ScreenHeader';
@@ -51,7 +51,7 @@ const Viewfinder = ({ title, cameraViewProps, hint, highlights = [] }) => {
         </SafeAreaView>
       </LinearGradient>
       <View style={[styles.hint, { backgroundColor: colors.scrim }]}>
-        <AppText variant="smallStrong" color={hint.color} isCentered>
+        <AppText variant="captionStrong" color={hint.color} isCentered>
           {hint.text}
         </AppText>
       </View>
@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
   highlight: { position: 'absolute', borderWidth: 2, borderRadius: SPACING.sm },
   hint: {
     alignSelf: 'center',
-    margin: GUTTER,
-    paddingHorizontal: SPACING.lg,
+    margin: SPACING.md,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
     pointerEvents: 'none',

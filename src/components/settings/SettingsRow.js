@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useThemeColors } from '../../hooks/useThemeColors';
-import { ROW, SPACING } from '../../theme/layout';
+import { ROW, SPACING, SPREAD_ROW } from '../../theme/layout';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 import IconCircle from '../common/IconCircle';
@@ -14,12 +14,14 @@ const SettingsRow = ({ icon, fill, title, detail, detailColor = 'textSecondary',
         <IconCircle icon={icon} fill={fill} />
       </View>
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={SPREAD_ROW}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {trailing}
+        </View>
         <AppText variant="caption" color={detailColor}>
           {detail}
         </AppText>
       </View>
-      {trailing}
     </Container>
   );
 };

@@ -1,4 +1,5 @@
 import { createGameDataIndex } from '../../../src/domain/gameDataIndex.js';
+import { getLongestWordLength } from '../../../src/utils/text.js';
 import { readPublishedBundle } from '../../support/publishedBundle.js';
 
 const WEAK_SCORE_LIMIT = 36;
@@ -7,11 +8,9 @@ const gameData = createGameDataIndex(readPublishedBundle());
 
 const getFirstThreeNames = (augments) => augments.slice(0, 3).map((augment) => augment.name);
 
-const getLongestWordLength = ({ name }) => Math.max(...name.split(' ').map((word) => word.length));
-
 export const getLongestNameOffer = () =>
   getFirstThreeNames(
-    gameData.augments.toSorted((first, second) => getLongestWordLength(second) - getLongestWordLength(first)),
+    gameData.augments.toSorted((first, second) => getLongestWordLength(second.name) - getLongestWordLength(first.name)),
   );
 
 export const getUnratedOffer = (championId) =>
