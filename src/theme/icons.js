@@ -9,7 +9,7 @@ export { default as CameraOffIcon } from '@hugeicons/core-free-icons/CameraOff01
 export { default as CloseIcon } from '@hugeicons/core-free-icons/Cancel01Icon';
 export { default as TrophyIcon } from '@hugeicons/core-free-icons/ChampionIcon';
 export { default as CoinsIcon } from '@hugeicons/core-free-icons/Coins01Icon';
-export { default as DatabaseIcon } from '@hugeicons/core-free-icons/DatabaseIcon';
+export { default as DatabaseIcon } from '@hugeicons/core-free-icons/Database01Icon';
 export { default as DeleteIcon } from '@hugeicons/core-free-icons/Delete02Icon';
 export { default as DownloadIcon } from '@hugeicons/core-free-icons/Download04Icon';
 export { default as EditIcon } from '@hugeicons/core-free-icons/Edit02Icon';

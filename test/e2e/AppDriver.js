@@ -28,7 +28,7 @@ export class AppDriver {
   async setDevOption(name, role = 'switch') {
     await this.tapControl('Dev tools');
     await this.tapControl(name, role);
-    await this.tapControl('Dismiss');
+    await this.tapControl('Close dev tools');
   }
 
   /** For the dev actions that write to the database and then reload the app. */

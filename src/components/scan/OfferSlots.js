@@ -12,19 +12,19 @@ import AppIcon from '../common/AppIcon';
 import AppPressable from '../common/AppPressable';
 import AppText from '../common/AppText';
 
-/** The characters that fit across all the slots of a phone in portrait. */
-const ROW_CHARACTER_COUNT = 42;
-/** The share of the row that the slots divide equally. The rest is for the gaps and for a long name. */
-const SLOTS_WIDTH_PERCENT = 88;
+const NAME_LINE_LENGTH = 14;
 
-const FilledSlot = ({ augmentId, maxLineLength }) => {
+/** Four names do not fit side by side on a phone, so four slots form two rows. */
+const SLOT_MIN_WIDTH_BY_OFFER_SIZE = { 3: '31%', 4: '48%' };
+
+const FilledSlot = ({ augmentId }) => {
   const { name } = useAugment(augmentId);
   useAnnouncement(name);
   return (
     <Animated.View entering={ZoomIn.duration(180)} style={styles.content}>
       <AugmentIcon augmentId={augmentId} size={38} />
       <AppText variant="tile" isCentered>
-        {wrapWords(name, maxLineLength)}
+        {wrapWords(name, NAME_LINE_LENGTH)}
       </AppText>
     </Animated.View>
   );
@@ -45,12 +45,12 @@ const OfferSlot = ({ augmentId, position, isSelected, onPress }) => {
   const positionLabel = getPositionLabel(position);
   const style = [
     styles.slot,
-    { minWidth: `${SLOTS_WIDTH_PERCENT / position.offerSize}%` },
+    { minWidth: SLOT_MIN_WIDTH_BY_OFFER_SIZE[position.offerSize] },
     augmentId ? { borderColor: colors.accent } : { borderColor: colors.textSecondary, borderStyle: 'dashed' },
     isSelected && { borderColor: colors.text, borderStyle: 'solid', backgroundColor: colors.surface },
   ];
   const content = augmentId ? (
-    <FilledSlot key={augmentId} augmentId={augmentId} maxLineLength={ROW_CHARACTER_COUNT / position.offerSize} />
+    <FilledSlot key={augmentId} augmentId={augmentId} />
   ) : (
     <EmptySlot label={onPress ? positionLabel : 'Reading…'} color={isSelected ? 'text' : 'textSecondary'} />
   );

@@ -31,5 +31,6 @@ export const runStartupFailure = async (app, visitState) => {
   // Without a Worker, the browser build of expo-sqlite cannot open the database.
   await app.page.addInitScript(() => delete window.Worker);
   await app.openApp();
+  await app.tapControl('Close dev tools');
   await visitState('error-boundary', 'Something went wrong');
 };
