@@ -2,5 +2,9 @@ import { updateRoster } from '../../database/matches';
 import { QUERY_KEYS } from '../queryClient';
 import { useDatabaseMutation } from './useDatabaseMutation';
 
-export const useUpdateRoster = ({ onSuccess }) =>
-  useDatabaseMutation({ write: updateRoster, queryKeys: [QUERY_KEYS.matches], onSuccess });
+export const useUpdateRoster = ({ matchId, onSuccess }) =>
+  useDatabaseMutation({
+    write: (database, roster) => updateRoster(database, { matchId, roster }),
+    queryKeys: [QUERY_KEYS.matches],
+    onSuccess,
+  });
