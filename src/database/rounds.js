@@ -69,5 +69,10 @@ export const correctRound = (database, { matchId, roundIndex, offered, ranking }
     { $matchId: matchId, $roundIndex: roundIndex, ...serializeOffer(offered, ranking) },
   );
 
+/** Ignores an `augmentId` outside the offer: a retried choice can name a card that a correction has removed. */
 export const updateChosenAugment = (database, { roundId, augmentId }) =>
-  database.runAsync('UPDATE rounds SET chosen_id = ? WHERE id = ?', [augmentId, roundId]);
+  database.runAsync(
+    `UPDATE rounds SET chosen_id = $augmentId
+     WHERE id = $roundId AND $augmentId IN (SELECT value FROM json_each(offered))`,
+    { $roundId: roundId, $augmentId: augmentId },
+  );

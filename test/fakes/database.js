@@ -1,5 +1,8 @@
-// The asm.js build, because `node --jitless` in the benchmark has no WebAssembly.
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
+import initAsmBuild from 'sql.js/dist/sql-asm-memory-growth.js';
+import initWasmBuild from 'sql.js/dist/sql-wasm-inline.js';
+
+// The benchmark runs under `node --jitless`, which has no WebAssembly.
+const initSqlJs = globalThis.WebAssembly ? initWasmBuild : initAsmBuild;
 
 /** Real in-memory SQLite behind the part of expo-sqlite's async API that the app calls. */
 export const createFakeDatabase = async () => {
