@@ -1,8 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
+import { useCameraPermission } from './useCameraPermission';
 import { useIsForeground } from './useIsForeground';
 import { useTrackEvent } from './useTrackEvent';
+
+/** On Android, a camera that another app holds reports neither a start nor an error. */
+const START_TIMEOUT_MS = 8000;
 
 /** Runs the camera while the screen is focused and the app is in the foreground. `mode` is 'photo' or 'stream'. */
 export const useCameraSession = (mode) => {
@@ -10,11 +14,14 @@ export const useCameraSession = (mode) => {
   const trackEvent = useTrackEvent();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
+  const hasPermission = useCameraPermission().status === 'granted';
   const cameraRef = useRef(null);
   const [status, setStatus] = useState('starting');
 
   const isActive = isFocused && isForeground;
-  if (!isActive && status !== 'starting') setStatus('starting');
+  // A photo from a stopped camera is a native exception on iOS, so it needs a new `onReady`. A stream read just waits.
+  const needsRestart = status === 'failed' || (status === 'ready' && mode === 'photo');
+  if (!isActive && needsRestart) setStatus('starting');
 
   const handleReady = useCallback(() => setStatus('ready'), []);
 
@@ -22,6 +29,13 @@ export const useCameraSession = (mode) => {
     setStatus('failed');
     trackEvent('app_error', { source: 'camera' });
   }, [trackEvent]);
+
+  const isStarting = isActive && hasPermission && status === 'starting';
+  useEffect(() => {
+    if (!isStarting) return undefined;
+    const timeoutId = setTimeout(handleError, START_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isStarting, handleError]);
 
   // The image is dropped here: callers receive its text and its geometry only.
   const readFrame = useCallback(async () => {
@@ -41,7 +55,7 @@ export const useCameraSession = (mode) => {
   }, [textRecognizer, trackEvent]);
 
   return {
-    isReady: status === 'ready',
+    isReady: isActive && status === 'ready',
     hasFailed: status === 'failed',
     viewProps: { ref: cameraRef, mode, isActive, onReady: handleReady, onError: handleError },
     readFrame,
