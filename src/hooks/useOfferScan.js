@@ -1,15 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { MIN_OFFER_SIZE } from '../domain/gameRules';
 import { clearPreviousReadings, createOfferDraft, isRerolledOffer } from '../domain/match/offers';
 import { parseAugmentOffer } from '../domain/scan/augmentOffer';
 import { isOfferComplete, mergeOfferSlots } from '../domain/scan/offerReading';
 import { useGameData } from './useGameData';
 import { useScanLoop } from './useScanLoop';
 
-const createProgress = (slots, geometry) => ({
-  augmentIds: createOfferDraft(slots.map((slot) => slot.augmentId)),
-  highlights: slots.filter((slot) => slot.augmentId && !slot.isOutOfFrame).map(({ box }) => ({ box, geometry })),
-});
+const INITIAL_PROGRESS = { augmentIds: createOfferDraft(), highlights: [] };
+
+const getAugmentId = (slot) => slot.augmentId;
 
 /**
  * Reads frames until they show a complete offer other than `previousOffer` ([] unless this is a reroll), then calls
@@ -18,22 +18,32 @@ const createProgress = (slots, geometry) => ({
 export const useOfferScan = ({ cameraSession, previousOffer, onComplete }) => {
   const gameData = useGameData();
   const slotsRef = useRef([]);
-  const [progress, setProgress] = useState(() => createProgress([]));
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [isComplete, setIsComplete] = useState(false);
 
   const handleRead = ({ lines, geometry }) => {
     const keptSlots = clearPreviousReadings(slotsRef.current, previousOffer);
-    const slots = mergeOfferSlots(keptSlots, parseAugmentOffer(lines, gameData));
+    const frameSlots = parseAugmentOffer(lines, gameData);
+    const slots = mergeOfferSlots(keptSlots, frameSlots);
+    const augmentIds = slots.map(getAugmentId);
     slotsRef.current = slots;
 
-    const nextProgress = replaceEqualDeep(progress, createProgress(slots, geometry));
+    const nextProgress = replaceEqualDeep(progress, {
+      augmentIds: createOfferDraft(augmentIds, Math.max(previousOffer.length, MIN_OFFER_SIZE)),
+      highlights: frameSlots.length > 0 ? slots.filter(getAugmentId).map(({ box }) => ({ box, geometry })) : [],
+    });
     if (nextProgress !== progress) setProgress(nextProgress);
 
-    if (isOfferComplete(slots) && isRerolledOffer(nextProgress.augmentIds, previousOffer)) {
+    if (isOfferComplete(slots) && isRerolledOffer(augmentIds, previousOffer)) {
       setIsComplete(true);
-      onComplete(nextProgress.augmentIds);
+      onComplete(augmentIds);
     }
   };
+
+  // Readings expire by frame count, so they would outlast any time with the camera stopped.
+  useEffect(() => {
+    if (!cameraSession.isReady) slotsRef.current = [];
+  }, [cameraSession.isReady]);
 
   useScanLoop({ cameraSession, isEnabled: !isComplete, onRead: handleRead });
   return progress;

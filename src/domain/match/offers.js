@@ -1,8 +1,8 @@
 import { MIN_OFFER_SIZE } from '../gameRules.js';
 
-/** Pads `augmentIds` with `null` to a whole offer. An augment cannot be offered twice, so a repeated id is unread. */
-export const createOfferDraft = (augmentIds = []) =>
-  Array.from({ length: Math.max(augmentIds.length, MIN_OFFER_SIZE) }, (_, index) => {
+/** Pads `augmentIds` with `null` to `minSize`. An augment cannot be offered twice, so a repeated id is unread. */
+export const createOfferDraft = (augmentIds = [], minSize = MIN_OFFER_SIZE) =>
+  Array.from({ length: Math.max(augmentIds.length, minSize) }, (_, index) => {
     const augmentId = augmentIds[index] ?? null;
     return augmentIds.indexOf(augmentId) === augmentIds.lastIndexOf(augmentId) ? augmentId : null;
   });
