@@ -11,15 +11,16 @@ export const useSaveOffer = ({ match, roundIndex, isCorrection, onSuccess }) => 
   const gameData = useGameData();
 
   const saveOffer = async (database, offered) => {
-    // The game never repeats an offer, so an identical one is a second look at a stored round.
-    const storedRound = match.rounds.find((round) => isSameOffer(round.offered, offered));
-    if (storedRound && !isCorrection) return storedRound.index;
+    // The game never repeats an offer, so an identical one rewrites its round: the roster can have been edited since.
+    const rewrittenRound = isCorrection
+      ? match.rounds[roundIndex]
+      : match.rounds.find((storedRound) => isSameOffer(storedRound.offered, offered));
 
     const ranking = rankOffer(offered, match, gameData);
-    const round = { matchId: match.id, roundIndex, offered, ranking };
-    if (isCorrection) await correctRound(database, round);
+    const round = { matchId: match.id, roundIndex: rewrittenRound?.index ?? roundIndex, offered, ranking };
+    if (rewrittenRound) await correctRound(database, round);
     else await insertRound(database, { ...round, id: randomUUID(), createdAt: Date.now() });
-    return roundIndex;
+    return round.roundIndex;
   };
 
   return useDatabaseMutation({ write: saveOffer, queryKeys: [QUERY_KEYS.matches], onSuccess });
