@@ -14,6 +14,7 @@ import MatchHubScreen from '../screens/MatchHubScreen';
 import PickResultScreen from '../screens/PickResultScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import { ROUTES } from './routes';
+import { withActiveMatch } from './withActiveMatch';
 import { withMatch } from './withMatch';
 
 const Stack = createNativeStackNavigator();
@@ -22,7 +23,7 @@ const SCREENS = {
   [ROUTES.home]: HomeScreen,
   [ROUTES.loadingScan]: LoadingScanScreen,
   [ROUTES.confirmChampions]: ConfirmChampionsScreen,
-  [ROUTES.matchHub]: withMatch(MatchHubScreen),
+  [ROUTES.matchHub]: withActiveMatch(MatchHubScreen),
   [ROUTES.editChampions]: withMatch(EditChampionsScreen),
   [ROUTES.augmentScan]: withMatch(AugmentScanScreen),
   [ROUTES.manualOffer]: withMatch(ManualOfferScreen),
