@@ -9,7 +9,9 @@ export const useTrackEvent = () => {
   const queryClient = useQueryClient();
   return useCallback(
     (event, props = {}) => {
-      if (queryClient.getQueryData(QUERY_KEYS.analyticsEnabled)) analytics.track(event, props);
+      const flagState = queryClient.getQueryState(QUERY_KEYS.analyticsEnabled);
+      // An invalidated flag was written but not read back, so its cached value can predate an opt-out.
+      if (flagState?.data && !flagState.isInvalidated) analytics.track(event, props);
     },
     [analytics, queryClient],
   );
