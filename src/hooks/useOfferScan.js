@@ -20,6 +20,7 @@ export const useOfferScan = ({ cameraSession, previousOffer, onComplete }) => {
   const slotsRef = useRef([]);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [isComplete, setIsComplete] = useState(false);
+  const minOfferSize = Math.max(previousOffer.length, MIN_OFFER_SIZE);
 
   const handleRead = ({ lines, geometry }) => {
     const keptSlots = clearPreviousReadings(slotsRef.current, previousOffer);
@@ -29,7 +30,8 @@ export const useOfferScan = ({ cameraSession, previousOffer, onComplete }) => {
     slotsRef.current = slots;
 
     const nextProgress = replaceEqualDeep(progress, {
-      augmentIds: createOfferDraft(augmentIds, Math.max(previousOffer.length, MIN_OFFER_SIZE)),
+      // The last names stay when the cards leave the frame, so that they can prefill manual selection.
+      augmentIds: slots.length > 0 ? createOfferDraft(augmentIds, minOfferSize) : progress.augmentIds,
       highlights: frameSlots.length > 0 ? slots.filter(getAugmentId).map(({ box }) => ({ box, geometry })) : [],
     });
     if (nextProgress !== progress) setProgress(nextProgress);

@@ -124,6 +124,16 @@ describe('a partly read offer', () => {
     expect(getTopPick()).toHaveAccessibleName(/Goredrink, Right card/);
   });
 
+  it('prefills manual selection after the phone was lowered', async () => {
+    await showCards(['Zealot', 'Deft', null]);
+    await showCards([]);
+    await advanceTime(5000);
+
+    await tap('Choose by hand');
+
+    expect(listOfferSlots()).toEqual(['Left card: Zealot', 'Middle card: Deft', 'Right card: empty']);
+  });
+
   it('can return from manual selection to the scan', async () => {
     await tap('Choose by hand');
 
