@@ -1,10 +1,9 @@
 import { object } from 'yup';
+import { MAX_SCORE, TYPICAL_SCORE } from '../src/domain/bundleFormat.js';
 import { createRecordSchema, integerSchema } from './schemas.js';
 
 const MIN_RATED_GAME_COUNT = 100;
 const PRIOR_GAME_COUNT = 300;
-const MEDIAN_SCORE = 50;
-const MAX_SCORE = 100;
 const SCORE_PER_PERCENTAGE_POINT = 5;
 
 const sampleSchema = object({
@@ -30,7 +29,7 @@ const getMedian = (values) => {
 const getBaseScore = (sample, medianWinPercentage) => {
   const shrinkageFactor = sample.games / (sample.games + PRIOR_GAME_COUNT);
   const offset = SCORE_PER_PERCENTAGE_POINT * (getWinPercentage(sample) - medianWinPercentage) * shrinkageFactor;
-  return Math.min(MAX_SCORE, Math.max(0, Math.round(MEDIAN_SCORE + offset)));
+  return Math.min(MAX_SCORE, Math.max(0, Math.round(TYPICAL_SCORE + offset)));
 };
 
 /** Maps one champion's `{ augmentId, games, wins }` samples to `{ augmentId, baseScore }`, omitting small samples. */

@@ -5,10 +5,10 @@ import {
   BUILD_STAGE_LEVELS,
   BUNDLE_SCHEMA_VERSION,
   CHAMPION_CLASSES,
+  MAX_SCORE,
 } from '../src/domain/bundleFormat.js';
 import { championTagSchema, clauseSchema, createListSchema, integerSchema, numericIdSchema } from './schemas.js';
 
-const MAX_SCORE = 100;
 const MAX_DELTA = 15;
 
 const textSchema = string().required().trim();

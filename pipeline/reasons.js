@@ -1,9 +1,9 @@
+import { GOOD_FIT_MIN_SCORE } from '../src/domain/bundleFormat.js';
+
 const BEST_MAX_RANK = 3;
 const EXCELLENT_MIN_SCORE = 72;
 const STRONG_MIN_SCORE = 62;
 const GOOD_MIN_SCORE = 55;
-/** The app shows "No great fit" below the same score. */
-const AVERAGE_MIN_SCORE = 45;
 const SLIGHTLY_WEAK_MIN_SCORE = 38;
 
 const getVerdict = ({ championName, baseScore, rank }) => {
@@ -11,7 +11,7 @@ const getVerdict = ({ championName, baseScore, rank }) => {
   if (baseScore >= EXCELLENT_MIN_SCORE) return `Excellent on ${championName}`;
   if (baseScore >= STRONG_MIN_SCORE) return `Strong on ${championName}`;
   if (baseScore >= GOOD_MIN_SCORE) return `Good on ${championName}`;
-  if (baseScore >= AVERAGE_MIN_SCORE) return `Average on ${championName}`;
+  if (baseScore >= GOOD_FIT_MIN_SCORE) return `Average on ${championName}`;
   if (baseScore >= SLIGHTLY_WEAK_MIN_SCORE) return `A bit weak on ${championName}`;
   return `Weak on ${championName}`;
 };
@@ -23,5 +23,5 @@ const getVerdict = ({ championName, baseScore, rank }) => {
 export const buildReason = ({ championName, baseScore, rank, effect }) => {
   const verdict = getVerdict({ championName, baseScore, rank });
   if (!effect) return verdict;
-  return baseScore >= AVERAGE_MIN_SCORE ? `${verdict}: ${effect}` : `${verdict}, but ${effect}`;
+  return baseScore >= GOOD_FIT_MIN_SCORE ? `${verdict}: ${effect}` : `${verdict}, but ${effect}`;
 };

@@ -22,3 +22,10 @@ export const CHAMPION_TAGS = [
 
 /** Level 0 is the purchase before the first wave. */
 export const BUILD_STAGE_LEVELS = [0, 3, 7, 11, 15];
+
+export const MAX_SCORE = 100;
+
+/** The base score of a champion's median augment, and therefore of an unrated one. */
+export const TYPICAL_SCORE = 50;
+
+export const GOOD_FIT_MIN_SCORE = 45;

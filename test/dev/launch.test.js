@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { startLoopbackServer } from '../server/loopbackServer.js';
+import { startLoopbackServer } from '../support/loopbackServer.js';
 
 const runLauncher = (env) => promisify(execFile)(process.execPath, ['dev/launch.mjs'], { env });
 

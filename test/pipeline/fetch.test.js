@@ -4,7 +4,7 @@ import {
   createStatisticsIndex,
   JINX_SKINS_PATH,
 } from '../factories/gameSources.js';
-import { startLoopbackServer } from '../server/loopbackServer.js';
+import { startLoopbackServer } from '../support/loopbackServer.js';
 import { createTemporaryDirectory, readFiles, runScript, serializeFiles } from './fixtures.js';
 
 const PREVIOUS_FILES = { 'aramhex/latest.json': 'previous index' };

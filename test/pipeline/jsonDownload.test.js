@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { downloadJson } from '../../pipeline/jsonDownload.js';
-import { startLoopbackServer } from '../server/loopbackServer.js';
+import { startLoopbackServer } from '../support/loopbackServer.js';
 
 it('returns the decompressed bytes', async () => {
   const { origin } = await startLoopbackServer((request, response) =>

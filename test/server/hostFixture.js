@@ -1,5 +1,5 @@
 import { createApp } from '../../server/app.js';
-import { startLoopbackServer } from './loopbackServer.js';
+import { startLoopbackServer } from '../support/loopbackServer.js';
 
 /** Starts the app from `createHostApp`, and collects its log lines in `logLines`. */
 export const startHost = async (options, createHostApp = createApp) => {

@@ -1,7 +1,7 @@
 import { createHttpClient } from '../../src/api/client.js';
 import { createAnalytics } from '../../src/services/analytics.js';
 import { startHost } from '../server/hostFixture.js';
-import { startLoopbackServer } from '../server/loopbackServer.js';
+import { startLoopbackServer } from '../support/loopbackServer.js';
 
 const trackEvent = (server, event, props) => createAnalytics(createHttpClient(server.origin)).track(event, props);
 

@@ -4,7 +4,7 @@ import { updateGameData } from '../../src/services/gameDataUpdate.js';
 import { createBundle } from '../factories/bundle.js';
 import { createFakeBundleStore } from '../fakes/bundleStore.js';
 import { computeChecksum, createPublication } from '../fakes/dataHost.js';
-import { startLoopbackServer } from '../server/loopbackServer.js';
+import { startLoopbackServer } from '../support/loopbackServer.js';
 
 export const OLD_BUNDLE = createBundle({ version: '26.23' });
 export const NEW_BUNDLE = createBundle({ version: '26.24' });

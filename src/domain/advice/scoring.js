@@ -1,9 +1,7 @@
-import { AUGMENT_TIERS } from '../bundleFormat.js';
+import { AUGMENT_TIERS, MAX_SCORE, TYPICAL_SCORE } from '../bundleFormat.js';
 import { countEnemyTags } from './enemyTags.js';
 
 const MIN_SCORE = 0;
-const MAX_SCORE = 100;
-const UNRATED_BASE_SCORE = 50;
 const MAX_TOTAL_DELTA = 30;
 
 const nameCollator = new Intl.Collator('en');
@@ -46,7 +44,7 @@ export const rankAugments = (augmentIds, { myChampionId, enemyIds }, gameData) =
 
   const scoreAugment = (augmentId) => {
     const rating = gameData.getRating(myChampionId, augmentId);
-    const baseScore = rating?.baseScore ?? UNRATED_BASE_SCORE;
+    const baseScore = rating?.baseScore ?? TYPICAL_SCORE;
     const adjustments = getAdjustments(gameData.getModifiers(augmentId), enemyCounts);
     const score = calculateScore(baseScore, adjustments);
     return { augmentId, score, baseScore, isRated: rating !== undefined, adjustments };

@@ -1,6 +1,6 @@
 import express from 'express';
 import { createOcrFilesRouter } from '../../../dev/launcher/ocrFiles.mjs';
-import { startLoopbackServer } from '../../server/loopbackServer.js';
+import { startLoopbackServer } from '../../support/loopbackServer.js';
 
 const URL_PATHS = ['/worker/worker.min.js', '/core/tesseract-core-simd-lstm.wasm.js', '/language/eng.traineddata.gz'];
 
