@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   },
   landscape: { flexDirection: 'row' },
   illustration: { padding: SPACING.xl },
-  text: { gap: SPACING.sm, width: '100%', maxWidth: 288 },
+  text: { gap: SPACING.sm, width: '100%', maxWidth: 330 },
 });

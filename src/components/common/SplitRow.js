@@ -13,5 +13,5 @@ export default SplitRow;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  column: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  column: { flexGrow: 1, justifyContent: 'center', minWidth: '48%', maxWidth: '100%' },
 });

@@ -13,7 +13,7 @@ const GameDataNeeded = ({ updateFailure, onRetry }) => (
     <HomeHeader />
     <EmptyState
       icon={OfflineIcon}
-      title="Game data needed — connect once"
+      title={'Game data needed —\nconnect once'}
       message={UPDATE_FAILURE_MESSAGES[updateFailure]}
     />
   </Screen>

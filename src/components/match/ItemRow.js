@@ -7,7 +7,7 @@ import { wrapWords } from '../../utils/text';
 import MonogramArtwork from '../artwork/MonogramArtwork';
 import AppText from '../common/AppText';
 
-const NAME_LINE_LENGTH = 22;
+const NAME_LINE_LENGTH = 19;
 
 const ItemRow = ({ buildItem }) => {
   const colors = useThemeColors();
@@ -16,7 +16,7 @@ const ItemRow = ({ buildItem }) => {
   const replacedItem = gameData.getItem(buildItem.replacedItemId);
   return (
     <View style={replacedItem && [styles.swap, { backgroundColor: colors.accentTint, borderColor: colors.accent }]}>
-      <View style={styles.item}>
+      <View style={WRAPPING_ROW}>
         <MonogramArtwork name={item.name} url={item.iconUrl} tint={colors.slate} size={44} />
         <View style={styles.names}>
           <AppText variant="smallStrong">{wrapWords(item.name, NAME_LINE_LENGTH)}</AppText>
@@ -27,7 +27,7 @@ const ItemRow = ({ buildItem }) => {
               aria-label={`instead of ${replacedItem.name}`}
               style={styles.replacedName}
             >
-              {replacedItem.name}
+              {wrapWords(replacedItem.name, NAME_LINE_LENGTH)}
             </AppText>
           )}
         </View>
@@ -53,7 +53,6 @@ export default ItemRow;
 
 const styles = StyleSheet.create({
   swap: { gap: SPACING.sm, padding: SPACING.sm, borderWidth: BORDER_WIDTH, borderRadius: RADIUS.tile },
-  item: { ...WRAPPING_ROW, columnGap: 10 },
   names: { flexGrow: 1, maxWidth: '100%' },
   replacedName: { textDecorationLine: 'line-through' },
 });

@@ -12,7 +12,7 @@ import { describeCard, REROLL_ADVICE_LABELS, UNRATED_LABEL } from './cardLabels'
 import ChoiceMark from './ChoiceMark';
 import PositionDiagram from './PositionDiagram';
 
-const NAME_LINE_LENGTH = 18;
+const NAME_LINE_LENGTH = 16;
 
 const RunnerUpCard = ({ card, onPress }) => {
   const { name } = useAugment(card.augmentId);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useChampion } from '../../hooks/useChampion';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { EditIcon } from '../../theme/icons';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/layout';
@@ -14,13 +15,15 @@ const NAME_LINE_LENGTH = 8;
 const ChampionTile = ({ slotIndex, championId, isMe, onSelectMe, onEdit }) => {
   const colors = useThemeColors();
   const { name } = useChampion(championId);
+  const isLandscape = useIsLandscape();
+  const tileStyle = [styles.tile, isLandscape && styles.landscapeTile];
 
   if (championId === null) {
     return (
       <AppPressable
         aria-label={`Add champion ${slotIndex + 1}`}
         onPress={onEdit}
-        style={[styles.tile, styles.emptyTile, { borderColor: colors.warning }]}
+        style={[tileStyle, styles.emptyTile, { borderColor: colors.warning }]}
       >
         <AppText variant="headline" color="warning">
           ?
@@ -33,13 +36,13 @@ const ChampionTile = ({ slotIndex, championId, isMe, onSelectMe, onEdit }) => {
   }
 
   return (
-    <View style={[styles.tile, { backgroundColor: colors.surface }]}>
+    <View style={[tileStyle, { backgroundColor: colors.surface }]}>
       <AppPressable
         role="radio"
         aria-label={`I am ${name}`}
         aria-checked={isMe}
         onPress={onSelectMe}
-        style={styles.portraitButton}
+        style={[styles.portraitButton, isLandscape && styles.landscapePortraitButton]}
       >
         <ChampionPortrait championId={championId} size={60} style={styles.portrait} />
         {isMe && (
@@ -65,8 +68,16 @@ export default ChampionTile;
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minHeight: 148, borderRadius: RADIUS.tile, overflow: 'hidden' },
-  emptyTile: { alignItems: 'center', justifyContent: 'center', borderWidth: BORDER_WIDTH, borderStyle: 'dashed' },
+  landscapeTile: { flexDirection: 'row', minWidth: '18%', minHeight: 60 },
+  emptyTile: {
+    columnGap: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: BORDER_WIDTH,
+    borderStyle: 'dashed',
+  },
   portraitButton: { justifyContent: 'flex-end', minWidth: 50, minHeight: 88 },
+  landscapePortraitButton: { minWidth: 60, minHeight: 60 },
   portrait: { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 },
   namePlate: {
     flexGrow: 1,

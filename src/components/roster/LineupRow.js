@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { getRowSlotIndexes } from '../../domain/match/roster';
-import { SPACING } from '../../theme/layout';
 import { getLineupRowLabel } from '../../utils/labels';
 import Section from '../common/Section';
 import ChampionTile from './ChampionTile';
@@ -25,5 +24,5 @@ const LineupRow = ({ lineup, rowIndex, onSelectMe, onEdit }) => (
 export default LineupRow;
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, marginBottom: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
 });

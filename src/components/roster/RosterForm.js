@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { convertLineupToRoster } from '../../domain/match/roster';
 import { countFilledSlots, fillSlot, findEmptySlotIndex } from '../../domain/match/slots';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { SPREAD_ROW } from '../../theme/layout';
 import { formatCount } from '../../utils/text';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -30,6 +32,7 @@ const hasEdits = (lineup, initialLineup) =>
 
 /** `saveRoster` is a mutation that takes `{ myChampionId, allyIds, enemyIds }`. */
 const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryButton }) => {
+  const isLandscape = useIsLandscape();
   const [lineup, setLineup] = useState(initialLineup);
   const [editedIndex, setEditedIndex] = useState(null);
   const missingStep = getMissingStep(lineup);
@@ -64,7 +67,7 @@ const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryBu
   return (
     <>
       <Screen header={<ScreenHeader title={title} />} footer={footer} note={missingStep}>
-        <View>
+        <View style={isLandscape && SPREAD_ROW}>
           <AppText variant="headline" role="heading">
             Which one is you?
           </AppText>
@@ -73,9 +76,11 @@ const RosterForm = ({ title, initialLineup, submitLabel, saveRoster, secondaryBu
           </AppText>
         </View>
         <LineupRow rowIndex={0} {...rowProps} />
-        <LabeledDivider>
-          <AppText variant="heading">VS</AppText>
-        </LabeledDivider>
+        {!isLandscape && (
+          <LabeledDivider>
+            <AppText variant="heading">VS</AppText>
+          </LabeledDivider>
+        )}
         <LineupRow rowIndex={1} {...rowProps} />
         {missingStep === null && (
           <Card isHighlighted>
