@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { MAX_SCORE, TYPICAL_SCORE } from '../src/domain/bundleFormat.js';
+import { getMedian } from '../src/domain/collections.js';
 import { createRecordSchema, integerSchema } from './schemas.js';
 
 const MIN_RATED_GAME_COUNT = 100;
@@ -19,12 +20,6 @@ export const readAugmentStatistics = (readSource, statisticsPath) =>
   readSource(getAugmentStatisticsPath(statisticsPath), statisticsSchema);
 
 const getWinPercentage = ({ games, wins }) => (100 * wins) / games;
-
-const getMedian = (values) => {
-  const sortedValues = values.toSorted((first, second) => first - second);
-  const middleIndex = (sortedValues.length - 1) / 2;
-  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
-};
 
 const getBaseScore = (sample, medianWinPercentage) => {
   const shrinkageFactor = sample.games / (sample.games + PRIOR_GAME_COUNT);

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { computeSha256 } from '../../pipeline/checksum.js';
 import { PUBLIC_DIRECTORY } from '../../server/app.js';
 
 export const NEXT_BUNDLE_URL = '/bundles/next-patch.json';
@@ -17,6 +17,6 @@ export const createNextPatch = async () => {
   const publishedBundle = await readJson(publishedManifest.bundleUrl);
   const version = incrementVersion(publishedManifest.version);
   const bundleText = JSON.stringify({ ...publishedBundle, version });
-  const checksum = `sha256:${createHash('sha256').update(bundleText).digest('hex')}`;
+  const checksum = `sha256:${computeSha256(bundleText)}`;
   return { manifest: { version, checksum, bundleUrl: NEXT_BUNDLE_URL }, bundleText };
 };

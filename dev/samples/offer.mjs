@@ -1,6 +1,6 @@
+import { sortByScore } from '../../src/domain/collections.js';
 import { getChosenAugmentIds } from '../../src/domain/match/offers.js';
 import { fillSlot } from '../../src/domain/match/slots.js';
-import { sortByScore } from '../../src/domain/scan/collections.js';
 import { shuffleStrings } from './random.mjs';
 
 const ROUND_TIERS = ['prismatic', 'gold', 'silver', 'gold'];

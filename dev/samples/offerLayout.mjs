@@ -1,4 +1,4 @@
-import { sortByScore } from '../../src/domain/scan/collections.js';
+import { sortByScore } from '../../src/domain/collections.js';
 import { createLine, getCardBox } from './sceneLayout.mjs';
 
 const ROW_WIDTH = 300;

@@ -1,4 +1,4 @@
-import { sortByScore } from '../../src/domain/scan/collections.js';
+import { sortByScore } from '../../src/domain/collections.js';
 
 const HASH_MULTIPLIER = 0x9e3779b1;
 

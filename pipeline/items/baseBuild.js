@@ -1,3 +1,4 @@
+import { sumBy } from '../../src/domain/collections.js';
 import { canAddItem, canHoldTogether } from './inventory.js';
 
 const INVENTORY_SIZE = 6;
@@ -5,7 +6,7 @@ const INVENTORY_SIZE = 6;
 /** Relative to the game count of the champion's most held core item. */
 const COMMON_ITEM_MIN_GAME_RATIO = 0.5;
 
-const sumGameCounts = (items) => items.reduce((sum, { gameCount }) => sum + gameCount, 0);
+const sumGameCounts = (items) => sumBy(items, ({ gameCount }) => gameCount);
 
 /** The route whose items are held most often. The sort is stable, so the most played order of those items wins. */
 const selectCoreItems = (routes, itemsById) =>

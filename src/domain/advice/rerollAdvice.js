@@ -1,3 +1,4 @@
+import { averageBy } from '../collections.js';
 import { rankRatedAugments } from './scoring.js';
 
 /**
@@ -10,11 +11,11 @@ const isRerollUsed = (augmentId, position, supersededOffers) =>
 /** Compares the top score with the mean of max(new card, second card) over the cards that a reroll can draw. */
 const isTopWorthRerolling = ([topAugment, secondAugment], excludedIds, roster, gameData) => {
   const tier = gameData.getAugment(topAugment.augmentId)?.tier;
-  const bestScores = rankRatedAugments(tier, roster, gameData)
-    .filter(({ augmentId }) => !excludedIds.includes(augmentId))
-    .map(({ score }) => Math.max(score, secondAugment.score));
-  if (bestScores.length === 0) return false;
-  const expectedBestScore = bestScores.reduce((sum, score) => sum + score, 0) / bestScores.length;
+  const candidates = rankRatedAugments(tier, roster, gameData).filter(
+    ({ augmentId }) => !excludedIds.includes(augmentId),
+  );
+  if (candidates.length === 0) return false;
+  const expectedBestScore = averageBy(candidates, ({ score }) => Math.max(score, secondAugment.score));
   return expectedBestScore > topAugment.score;
 };
 

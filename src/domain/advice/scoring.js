@@ -1,4 +1,5 @@
 import { AUGMENT_TIERS, MAX_SCORE, TYPICAL_SCORE } from '../bundleFormat.js';
+import { sumBy } from '../collections.js';
 import { countEnemyTags } from './enemyTags.js';
 
 const MIN_SCORE = 0;
@@ -18,7 +19,7 @@ const getAdjustments = (modifiers, enemyCounts) =>
     .sort((first, second) => second.delta - first.delta);
 
 const calculateScore = (baseScore, adjustments) => {
-  const totalDelta = adjustments.reduce((sum, { delta }) => sum + delta, 0);
+  const totalDelta = sumBy(adjustments, ({ delta }) => delta);
   const cappedDelta = clamp(totalDelta, -MAX_TOTAL_DELTA, MAX_TOTAL_DELTA);
   return Math.round(clamp(baseScore + cappedDelta, MIN_SCORE, MAX_SCORE));
 };

@@ -1,3 +1,4 @@
+import { createRange } from '../collections.js';
 import { TEAM_SIZE } from '../gameRules.js';
 
 /**
@@ -8,8 +9,7 @@ export const createLineup = (championIds = Array(2 * TEAM_SIZE).fill(null)) => (
 
 export const getRowIndex = (slotIndex) => Math.floor(slotIndex / TEAM_SIZE);
 
-export const getRowSlotIndexes = (rowIndex) =>
-  Array.from({ length: TEAM_SIZE }, (_, columnIndex) => rowIndex * TEAM_SIZE + columnIndex);
+export const getRowSlotIndexes = (rowIndex) => createRange(rowIndex * TEAM_SIZE, (rowIndex + 1) * TEAM_SIZE - 1);
 
 export const convertLineupToRoster = ({ championIds, myIndex }) => {
   const isInMyRow = (index) => getRowIndex(index) === getRowIndex(myIndex);

@@ -1,6 +1,6 @@
+import { createRange, sumBy } from '../collections.js';
 import { MAX_OFFER_SIZE } from '../gameRules.js';
 import { matchAugmentTitles } from './augmentTitles.js';
-import { createRange, sumBy } from './collections.js';
 import { findAlignedLines, findCells, getColumnCenter, getLineInColumn } from './rowGeometry.js';
 import { centerBoxAt, prepareLines } from './textLines.js';
 import { containsWord, findTitleRow, TITLE_BAND } from './titleRow.js';

@@ -1,5 +1,5 @@
+import { sortByScore } from '../collections.js';
 import { hasNameKey, isPartOfLongerName, matchNameKey } from '../names/nameIndex.js';
-import { sortByScore } from './collections.js';
 import { getBoxCenter, mergeBoxes } from './textLines.js';
 
 const MAX_LINE_SPACING_HEIGHTS = 2.5;

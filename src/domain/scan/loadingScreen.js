@@ -1,7 +1,7 @@
+import { createRange, sortByScore } from '../collections.js';
 import { TEAM_SIZE } from '../gameRules.js';
 import { matchChampionLabel } from '../names/championLabel.js';
 import { hasNameKey } from '../names/nameIndex.js';
-import { createRange, sortByScore } from './collections.js';
 import { getLineInColumn } from './rowGeometry.js';
 import { findTeamGrid } from './teamGrid.js';
 import { countChampions, getCells } from './teamRows.js';

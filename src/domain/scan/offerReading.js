@@ -1,5 +1,5 @@
+import { createRange } from '../collections.js';
 import { MAX_OFFER_SIZE, MIN_OFFER_SIZE } from '../gameRules.js';
-import { createRange } from './collections.js';
 
 // 1.5 seconds at two frames a second. An older reading can belong to a card that was rerolled since.
 const MAX_UNREAD_FRAME_COUNT = 3;

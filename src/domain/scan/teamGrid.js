@@ -1,5 +1,5 @@
+import { averageBy, sortByScore } from '../collections.js';
 import { TEAM_SIZE } from '../gameRules.js';
-import { averageBy, sortByScore } from './collections.js';
 import { findAlignedLines, getColumn, getOffset, getTiltDegrees } from './rowGeometry.js';
 import { countChampions, findTeamRows, getCells } from './teamRows.js';
 

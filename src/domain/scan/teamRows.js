@@ -1,5 +1,5 @@
+import { createRange, sortByScore, sumBy } from '../collections.js';
 import { TEAM_SIZE } from '../gameRules.js';
-import { createRange, sortByScore, sumBy } from './collections.js';
 import { canFormRow, createAxis, filterLinesInBand, findCells, getColumn, getLineInColumn } from './rowGeometry.js';
 
 // Offsets in pitches. A player name is 0.27 below its label, and only that position tells the two apart.

@@ -1,5 +1,5 @@
+import { sumBy } from '../collections.js';
 import { toNameKey } from '../names/normalization.js';
-import { sumBy } from './collections.js';
 
 // A game screen has fewer than 100 lines. These limits bound the parsing time of any other frame.
 const MAX_LINE_COUNT = 150;

@@ -1,5 +1,5 @@
+import { createRange, sortByScore } from '../collections.js';
 import { MAX_OFFER_SIZE, MIN_OFFER_SIZE } from '../gameRules.js';
-import { createRange, sortByScore } from './collections.js';
 import { canFormRow, createAxis, findCells, fitKeystone } from './rowGeometry.js';
 import { getCharacterWidth } from './textLines.js';
 

@@ -1,7 +1,7 @@
 import { createSampleLineup } from '../../../dev/samples/lineup.mjs';
 import { layOutLoadingScreen } from '../../../dev/samples/loadingLayout.mjs';
 import { toRecognizedLines } from '../../../dev/samples/sceneLayout.mjs';
-import { createRange } from '../../../src/domain/scan/collections.js';
+import { createRange } from '../../../src/domain/collections.js';
 import { parseLoadingScreen } from '../../../src/domain/scan/loadingScreen.js';
 import { gameData, measureText } from './fixtures.js';
 

@@ -11,3 +11,9 @@ export const sortByScore = (values, getScore) =>
     .map((value) => ({ value, score: getScore(value) }))
     .sort((first, second) => second.score - first.score)
     .map(({ value }) => value);
+
+export const getMedian = (values) => {
+  const sortedValues = values.toSorted((first, second) => first - second);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
+};
