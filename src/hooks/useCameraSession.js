@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../context/AdaptersContext';
-import { useCameraPermission } from './useCameraPermission';
 import { useIsForeground } from './useIsForeground';
 import { useTrackEvent } from './useTrackEvent';
 
@@ -10,11 +9,11 @@ const START_TIMEOUT_MS = 8000;
 
 /** Runs the camera while the screen is focused and the app is in the foreground. `mode` is 'photo' or 'stream'. */
 export const useCameraSession = (mode) => {
-  const { textRecognizer } = useAdapters();
+  const { camera, textRecognizer } = useAdapters();
   const trackEvent = useTrackEvent();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const hasPermission = useCameraPermission().status === 'granted';
+  const { status: permissionStatus, requestPermission } = camera.usePermission();
   const cameraRef = useRef(null);
   const [status, setStatus] = useState('starting');
 
@@ -30,7 +29,7 @@ export const useCameraSession = (mode) => {
     trackEvent('app_error', { source: 'camera' });
   }, [trackEvent]);
 
-  const isStarting = isActive && hasPermission && status === 'starting';
+  const isStarting = isActive && permissionStatus === 'granted' && status === 'starting';
   useEffect(() => {
     if (!isStarting) return undefined;
     const timeoutId = setTimeout(handleError, START_TIMEOUT_MS);
@@ -58,6 +57,9 @@ export const useCameraSession = (mode) => {
     isReady: isActive && status === 'ready',
     hasFailed: status === 'failed',
     viewProps: { ref: cameraRef, mode, isActive, onReady: handleReady, onError: handleError },
+    permissionStatus,
+    requestPermission,
+    openSettings: camera.openSettings,
     readFrame,
     markFailed: handleError,
     restartCamera: () => setStatus('starting'),

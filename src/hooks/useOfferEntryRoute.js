@@ -1,6 +1,8 @@
+import { useAdapters } from '../context/AdaptersContext';
 import { ROUTES } from '../navigation/routes';
-import { useCameraPermission } from './useCameraPermission';
 
 /** A player who has denied the camera goes straight to manual selection instead of past the gate every round. */
-export const useOfferEntryRoute = () =>
-  useCameraPermission().status === 'denied' ? ROUTES.manualOffer : ROUTES.augmentScan;
+export const useOfferEntryRoute = () => {
+  const { camera } = useAdapters();
+  return camera.usePermission().status === 'denied' ? ROUTES.manualOffer : ROUTES.augmentScan;
+};

@@ -1,4 +1,3 @@
-import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { CameraIcon, CameraOffIcon } from '../../theme/icons';
 import Button from '../common/Button';
 import EmptyState from '../common/EmptyState';
@@ -29,12 +28,12 @@ const NOTICES = {
 
 /** Renders its children when the camera is allowed and working, and otherwise the way forward. */
 const CameraGate = ({ title, cameraSession, onChooseManually, children }) => {
-  const { status, requestPermission, openSettings } = useCameraPermission();
-  if (status === 'granted' && !cameraSession.hasFailed) return children;
+  const { permissionStatus, hasFailed, requestPermission, openSettings, restartCamera } = cameraSession;
+  if (permissionStatus === 'granted' && !hasFailed) return children;
 
-  const noticeKey = status === 'granted' ? 'failed' : status;
+  const noticeKey = permissionStatus === 'granted' ? 'failed' : permissionStatus;
   const { actionLabel, ...notice } = NOTICES[noticeKey];
-  const actions = { undetermined: requestPermission, denied: openSettings, failed: cameraSession.restartCamera };
+  const actions = { undetermined: requestPermission, denied: openSettings, failed: restartCamera };
   const footer = (
     <SplitRow>
       <Button variant="outline" label="Choose by hand" onPress={onChooseManually} />

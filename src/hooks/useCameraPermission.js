@@ -1,6 +1,0 @@
-import { useAdapters } from '../context/AdaptersContext';
-
-export const useCameraPermission = () => {
-  const { camera } = useAdapters();
-  return { ...camera.usePermission(), openSettings: camera.openSettings };
-};
