@@ -11,7 +11,7 @@ import {
   playFirstRound,
   scanOffer,
   scanReroll,
-  tap,
+  tapControl,
   tapPickCard,
 } from '../support/player';
 
@@ -55,9 +55,9 @@ it('counts the rerolled offer in History in place of the old one', async () => {
 
   await scanReroll(['Goredrink', 'Deft', 'Erosion']);
   await tapPickCard('Goredrink');
-  await tap('Done');
+  await tapControl('Done');
   await endMatch('Loss');
-  await tap('History, 1 game');
+  await tapControl('History, 1 game');
 
   expect(listGames()).toEqual(['Jinx, Loss, Today · followed top pick 1/1']);
 });
@@ -80,7 +80,7 @@ it('swaps at most two items against three tanks, and labels each', async () => {
   });
   await openMatchHub();
 
-  await tap('Items', 'tab');
+  await tapControl('Items', 'tab');
 
   expect(screen.getAllByText(/^Counter/)).toHaveLength(2);
   expect(screen.getAllByText('swapped for enemy team')).toHaveLength(2);
@@ -98,7 +98,7 @@ it('asks whether the top pick helped after the first win, and not after the seco
   await winMatch();
   expect(screen.getByText('Did the top pick help?')).toBeOnTheScreen();
 
-  await tap('Yes');
+  await tapControl('Yes');
   await winMatch();
   expect(screen.queryByText('Did the top pick help?')).toBeNull();
   expect(getButton('History, 2 games')).toBeOnTheScreen();

@@ -5,7 +5,14 @@ import { createRoster } from '../factories/roster';
 import { createLoadingLines } from '../factories/scanLines';
 import { createFakeDatabase } from '../fakes/database';
 import { device, launchApp } from '../support/device';
-import { getButton, getScreenTitle, openLoadingScan, selectFromList, startMatchAs, tap } from '../support/player';
+import {
+  getButton,
+  getScreenTitle,
+  openLoadingScan,
+  selectFromList,
+  startMatchAs,
+  tapControl,
+} from '../support/player';
 
 describe('a fresh install', () => {
   beforeEach(async () => {
@@ -16,7 +23,7 @@ describe('a fresh install', () => {
     await launchApp();
     expect(screen.getByText('Patch 26.24')).toBeOnTheScreen();
 
-    await tap('History, 0 games');
+    await tapControl('History, 0 games');
 
     expect(screen.getByText('No games yet — start a match')).toBeOnTheScreen();
   });
@@ -39,14 +46,14 @@ describe('with the camera permission denied', () => {
   });
 
   it('opens the system settings', async () => {
-    await tap('Open Settings');
+    await tapControl('Open Settings');
 
     expect(device.camera.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('starts a match from manually entered champions', async () => {
-    await tap('Choose by hand');
-    await tap('Add champion 1');
+    await tapControl('Choose by hand');
+    await tapControl('Add champion 1');
     await selectFromList([...ALLY_NAMES, ...ENEMY_NAMES]);
     await startMatchAs('Jinx');
 
@@ -64,7 +71,7 @@ it.each([
   );
   await openLoadingScan();
 
-  await tap('Take photo');
+  await tapControl('Take photo');
   await startMatchAs(championName);
 
   expect(getButton('Scan augments')).toBeEnabled();

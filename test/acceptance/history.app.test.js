@@ -1,7 +1,7 @@
 import { FOLLOWED_ROUND, NOT_FOLLOWED_ROUND, UNMARKED_ROUND } from '../factories/storedMatch';
 import { countRows } from '../support/database';
 import { device } from '../support/device';
-import { listGames, listTexts, openHistory, tap } from '../support/player';
+import { listGames, listTexts, openHistory, tapControl } from '../support/player';
 
 it('shows counts and win rates that match the stored rounds under the Followed filter', async () => {
   await openHistory([
@@ -12,7 +12,7 @@ it('shows counts and win rates that match the stored rounds under the Followed f
     { id: '1', myChampionId: 'sion', result: 'loss', rounds: [NOT_FOLLOWED_ROUND] },
   ]);
 
-  await tap('Followed', 'tab');
+  await tapControl('Followed', 'tab');
 
   expect(listGames()).toEqual([
     'Jinx, Win, Today · followed top pick 2/2',
@@ -28,9 +28,9 @@ it('removes a deleted match from History and its rounds from the database', asyn
     { myChampionId: 'lux', result: 'loss' },
   ]);
 
-  await tap(/^Jinx, Win/);
-  await tap('Delete match');
-  await tap('Delete');
+  await tapControl(/^Jinx, Win/);
+  await tapControl('Delete match');
+  await tapControl('Delete');
 
   expect(listGames()).toEqual(['Lux, Loss, Today · no picks marked']);
   expect(await countRows(device.database, 'rounds')).toBe(0);

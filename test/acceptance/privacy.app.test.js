@@ -4,7 +4,7 @@ import { ALLY_NAMES, ENEMY_NAMES } from '../factories/bundle';
 import { createLoadingLines, createOfferLines } from '../factories/scanLines';
 import { FRAME_BASE64 } from '../fakes/camera';
 import { device, launchApp } from '../support/device';
-import { OFFER_TITLES, openLoadingScan, playFirstRound, tap } from '../support/player';
+import { OFFER_TITLES, openLoadingScan, playFirstRound, tapControl } from '../support/player';
 
 const RECOGNIZED_LINES = [...createLoadingLines(ALLY_NAMES, ENEMY_NAMES), ...createOfferLines(OFFER_TITLES)];
 const PRIVATE_TEXTS = ['data:image', FRAME_BASE64, ...RECOGNIZED_LINES.map(({ text }) => text)];
@@ -58,7 +58,7 @@ it('reports a recognizer error without its message, which can quote the image', 
   device.textRecognizer.recognize.mockImplementation(({ uri }) => Promise.reject(new Error(`Cannot load ${uri}`)));
   await openLoadingScan();
 
-  await tap('Take photo');
+  await tapControl('Take photo');
 
   expect(device.dataHost.events).toContainEqual({ event: 'app_error', props: { source: 'recognizer' } });
   expect(findPrivateTexts(device.dataHost.requests)).toEqual([]);

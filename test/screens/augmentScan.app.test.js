@@ -18,7 +18,7 @@ import {
   scanOffer,
   scanReroll,
   showCards,
-  tap,
+  tapControl,
 } from '../support/player';
 
 const HINT = 'Hold steady, include all three cards';
@@ -117,7 +117,7 @@ describe('a partly read offer', () => {
   it('prefills manual selection, which needs only the unread card', async () => {
     await showCards(['Zealot', 'Deft', null]);
 
-    await tap('Choose by hand');
+    await tapControl('Choose by hand');
     expect(listOfferSlots()).toEqual(['Left card: Zealot', 'Middle card: Deft', 'Right card: empty']);
 
     await enterOffer(['Goredrink']);
@@ -129,13 +129,13 @@ describe('a partly read offer', () => {
     await showCards([]);
     await advanceTime(5000);
 
-    await tap('Choose by hand');
+    await tapControl('Choose by hand');
 
     expect(listOfferSlots()).toEqual(['Left card: Zealot', 'Middle card: Deft', 'Right card: empty']);
   });
 
   it('can return from manual selection to the scan', async () => {
-    await tap('Choose by hand');
+    await tapControl('Choose by hand');
 
     await scanOffer(OFFER_TITLES, 'Scan instead');
 
@@ -202,7 +202,7 @@ describe('a reroll', () => {
     await openPickResult(FOLLOWED_ROUND);
     await scanReroll(['Goredrink', 'Deft', null]);
 
-    await tap('Back');
+    await tapControl('Back');
 
     expect(getTopPick()).toBeChecked();
     expect(await countRows(device.database, 'rounds')).toBe(1);

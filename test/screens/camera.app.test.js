@@ -13,7 +13,7 @@ import {
   openMatchHub,
   scanOffer,
   showCards,
-  tap,
+  tapControl,
 } from '../support/player';
 
 const CAMERA_FAILURE_TITLE = "Can't use the camera";
@@ -32,7 +32,7 @@ describe('the permission gate', () => {
     device.camera.setPermission('undetermined');
     await openAugmentScan();
 
-    await tap('Continue');
+    await tapControl('Continue');
     await setAppState('inactive');
     await runUntilIdle(() => device.camera.setPermission('granted'));
     await setAppState('active');
@@ -56,9 +56,9 @@ describe('the permission gate', () => {
     device.camera.setPermission('denied');
     await openMatchHub();
 
-    await tap('Choose augments');
+    await tapControl('Choose augments');
     await enterOffer(OFFER_TITLES);
-    await tap('Rerolled');
+    await tapControl('Rerolled');
     await enterOffer(['Goredrink']);
 
     expect(await getActiveMatch(device.database)).toMatchObject({
@@ -92,7 +92,7 @@ describe('starting', () => {
     expect(screen.getByText(CAMERA_FAILURE_TITLE)).toBeOnTheScreen();
 
     device.camera.startResult = 'ready';
-    await tap('Try again');
+    await tapControl('Try again');
 
     expect(getButton('Take photo')).toBeEnabled();
   });
@@ -122,7 +122,7 @@ describe('starting', () => {
 describe('stopping', () => {
   it.each([
     ['in the background', () => setAppState('background')],
-    ['when the player goes back', () => tap('Back')],
+    ['when the player goes back', () => tapControl('Back')],
     ['when the offer is read', () => showCards(OFFER_TITLES)],
   ])('stops the camera and the reads %s', async (_, leaveScan) => {
     await openAugmentScan();
@@ -166,7 +166,7 @@ describe('stopping', () => {
     const finishRead = suspendNextCall(device.textRecognizer, 'recognize');
     await scanOffer();
 
-    await tap('Back');
+    await tapControl('Back');
     await finishRead();
 
     expect(getScreenTitle()).toBe('Match');

@@ -21,7 +21,7 @@ import {
   scanOffer,
   scanReroll,
   startMatchAs,
-  tap,
+  tapControl,
   tapPickCard,
 } from '../support/player';
 
@@ -35,7 +35,7 @@ describe('a failed write is reported, and Retry completes', () => {
 
   const failAndRetry = async (action) => {
     await failWrite(action);
-    await tap('Retry');
+    await tapControl('Retry');
     expect(screen.queryByText(SAVE_ERROR)).toBeNull();
   };
 
@@ -50,10 +50,10 @@ describe('a failed write is reported, and Retry completes', () => {
 
   it('a roster edit', async () => {
     await openMatchHub();
-    await tap('Edit champions');
-    await tap('I am Lux', 'radio');
+    await tapControl('Edit champions');
+    await tapControl('I am Lux', 'radio');
 
-    await failAndRetry(() => tap('Save'));
+    await failAndRetry(() => tapControl('Save'));
 
     expect(await getActiveMatch(device.database)).toMatchObject({ myChampionId: 'lux' });
   });
@@ -76,7 +76,7 @@ describe('a failed write is reported, and Retry completes', () => {
 
   it('a correction', async () => {
     await openPickResult();
-    await tap('Fix a misread card');
+    await tapControl('Fix a misread card');
 
     await failAndRetry(() => enterOffer(['Goredrink']));
 
@@ -95,10 +95,10 @@ describe('a failed write is reported, and Retry completes', () => {
     await openPickResult();
 
     await failWrite(() => tapPickCard('Zealot'));
-    await tap('Fix a misread card');
+    await tapControl('Fix a misread card');
     await enterOffer(['Goredrink']);
-    await tap('Retry');
-    await tap('Done');
+    await tapControl('Retry');
+    await tapControl('Done');
 
     expect(getButton('Round 1 · Pick not marked')).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('a failed write is reported, and Retry completes', () => {
     await openMatchHub({ rounds: [FOLLOWED_ROUND] });
 
     await failAndRetry(() => endMatch('Win'));
-    await failAndRetry(() => tap('Yes'));
+    await failAndRetry(() => tapControl('Yes'));
 
     expect(listGames()).toEqual(['Jinx, Win, Today · followed top pick 1/1']);
   });
@@ -116,35 +116,35 @@ describe('a failed write is reported, and Retry completes', () => {
     await openMatchHub();
     await endMatch('Discard match');
 
-    await failAndRetry(() => tap('Discard'));
+    await failAndRetry(() => tapControl('Discard'));
 
     expect(await countRows(device.database, 'matches')).toBe(0);
   });
 
   it('a deletion', async () => {
     await openMatchDetail({ result: 'win' });
-    await tap('Delete match');
+    await tapControl('Delete match');
 
-    await failAndRetry(() => tap('Delete'));
+    await failAndRetry(() => tapControl('Delete'));
 
     expect(screen.getByText('No games yet — start a match')).toBeOnTheScreen();
   });
 
   it('a result edit, and not the deletion that failed before it', async () => {
     await openMatchDetail({ result: 'win' });
-    await tap('Delete match');
-    await failWrite(() => tap('Delete'));
+    await tapControl('Delete match');
+    await failWrite(() => tapControl('Delete'));
 
-    await failAndRetry(() => tap('Loss', 'tab'));
+    await failAndRetry(() => tapControl('Loss', 'tab'));
 
     expect(screen.getByRole('tab', { name: 'Loss' })).toBeSelected();
   });
 
   it('clearing the history', async () => {
     await openSettings([{ result: 'win' }]);
-    await tap(/Clear history/);
+    await tapControl(/Clear history/);
 
-    await failAndRetry(() => tap('Delete all games'));
+    await failAndRetry(() => tapControl('Delete all games'));
 
     expect(await countRows(device.database, 'matches')).toBe(0);
   });
@@ -152,7 +152,7 @@ describe('a failed write is reported, and Retry completes', () => {
   it('the analytics toggle', async () => {
     await openSettings();
 
-    await failAndRetry(() => tap(/Share usage data/, 'switch'));
+    await failAndRetry(() => tapControl(/Share usage data/, 'switch'));
 
     expect(screen.getByRole('switch')).toBeChecked();
   });
@@ -166,7 +166,7 @@ describe('the error boundary recovers on Try again from', () => {
     // React logs each error that a boundary catches.
     expect(console.error.mock.calls).toEqual([expect.arrayContaining([error])]);
     console.error.mockClear();
-    await tap('Try again');
+    await tapControl('Try again');
   };
 
   it('a database that fails to open twice', async () => {
@@ -182,7 +182,7 @@ describe('the error boundary recovers on Try again from', () => {
   it('a failed read of History', async () => {
     await openHistory([{ result: 'win' }]);
     jest.spyOn(device.database, 'getAllAsync').mockRejectedValueOnce(error);
-    await tap('Followed', 'tab');
+    await tapControl('Followed', 'tab');
 
     await recoverFromError();
 
@@ -195,7 +195,7 @@ describe('the error boundary recovers on Try again from', () => {
     await tapPickCard('Deft');
 
     await recoverFromError();
-    await tap('Resume match');
+    await tapControl('Resume match');
 
     expect(getButton('Round 1 · Followed top pick')).toBeOnTheScreen();
   });
@@ -204,7 +204,7 @@ describe('the error boundary recovers on Try again from', () => {
     await updateAnalyticsEnabled(device.database, true);
     await openSettings();
     jest.spyOn(device.database, 'getFirstAsync').mockRejectedValueOnce(error);
-    await tap(/Share usage data/, 'switch');
+    await tapControl(/Share usage data/, 'switch');
 
     await recoverFromError();
 

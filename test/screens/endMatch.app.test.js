@@ -9,7 +9,7 @@ import {
   openMatchDetail,
   openMatchHub,
   playFirstRound,
-  tap,
+  tapControl,
 } from '../support/player';
 
 const HELP_PROMPT = 'Did the top pick help?';
@@ -33,7 +33,7 @@ it.each([
   await openMatchHub({ rounds: [FOLLOWED_ROUND] });
 
   await endMatch('Discard match');
-  await tap(answer);
+  await tapControl(answer);
 
   expect(getScreenTitle()).toBe(expectedTitle);
   expect(await countRows(device.database, 'matches')).toBe(expectedCount);
@@ -46,8 +46,8 @@ describe('the help prompt', () => {
   };
 
   it.each([
-    ['Yes', () => tap('Yes'), 'yes'],
-    ['No', () => tap('No'), 'no'],
+    ['Yes', () => tapControl('Yes'), 'yes'],
+    ['No', () => tapControl('No'), 'no'],
     ["Android's back button", pressHardwareBack, null],
   ])('is recorded as shown and returns to Home after %s', async (_, closePrompt, expectedAnswer) => {
     await winMatch();
@@ -61,11 +61,11 @@ describe('the help prompt', () => {
   it('ignores a tap on its backdrop only for the duration of a double tap', async () => {
     await winMatch();
 
-    await tap('Dismiss');
+    await tapControl('Dismiss');
     expect(screen.getByText(HELP_PROMPT)).toBeOnTheScreen();
 
     await advanceTime(500);
-    await tap('Dismiss');
+    await tapControl('Dismiss');
     expect(getScreenTitle()).toBe('Snappick');
   });
 
@@ -83,7 +83,7 @@ describe('the help prompt', () => {
   it('is neither shown nor spent when History turns a loss into a win', async () => {
     await openMatchDetail({ result: 'loss', rounds: [FOLLOWED_ROUND] });
 
-    await tap('Win', 'tab');
+    await tapControl('Win', 'tab');
 
     expect(screen.queryByText(HELP_PROMPT)).toBeNull();
     expect(await getHelpFlags()).toEqual({ shown: 0, answer: null });

@@ -3,7 +3,7 @@ import { ALLY_NAMES, createAugment, ENEMY_NAMES } from '../factories/bundle';
 import { ACTIVE_MATCH, FOLLOWED_ROUND, NOT_FOLLOWED_ROUND, UNMARKED_ROUND } from '../factories/storedMatch';
 import { countRows } from '../support/database';
 import { device, publishBundle, runUntilIdle } from '../support/device';
-import { getScreenTitle, listGames, listTexts, openHistory, openMatchDetail, tap } from '../support/player';
+import { getScreenTitle, listGames, listTexts, openHistory, openMatchDetail, tapControl } from '../support/player';
 
 const MATCHES = [
   { createdAt: 3, myChampionId: 'jinx', result: 'win', rounds: [FOLLOWED_ROUND] },
@@ -22,7 +22,7 @@ describe('the list', () => {
   ])('under %s shows %j and the same summary', async (filterLabel, expectedNames) => {
     await openHistory([...MATCHES, ACTIVE_MATCH]);
 
-    await tap(filterLabel, 'tab');
+    await tapControl(filterLabel, 'tab');
 
     expect(listChampionNames()).toEqual(expectedNames);
     expect(listWinRates()).toEqual(['100%', '0%']);
@@ -34,10 +34,10 @@ describe('the list', () => {
   ])('has its own empty state under %s, which leads back to all games', async (filterLabel, expectedTitle) => {
     await openHistory([{ result: 'win' }]);
 
-    await tap(filterLabel, 'tab');
+    await tapControl(filterLabel, 'tab');
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 
-    await tap('Show all games');
+    await tapControl('Show all games');
     expect(listChampionNames()).toEqual(['Jinx']);
   });
 
@@ -47,7 +47,7 @@ describe('the list', () => {
   ])('offers %s when it has no games', async (buttonName, matches, expectedTitle) => {
     await openHistory(matches);
 
-    await tap(buttonName);
+    await tapControl(buttonName);
 
     expect(getScreenTitle()).toBe(expectedTitle);
   });
@@ -111,8 +111,8 @@ describe('the detail screen', () => {
   it('updates the list and the summary after the result is edited', async () => {
     await openMatchDetail({ result: 'win', rounds: [FOLLOWED_ROUND] });
 
-    await tap('Loss', 'tab');
-    await tap('Back');
+    await tapControl('Loss', 'tab');
+    await tapControl('Back');
 
     expect(listGames()).toEqual(['Jinx, Loss, Today · followed top pick 1/1']);
     expect(listWinRates()).toEqual(['0%', '—']);
@@ -121,8 +121,8 @@ describe('the detail screen', () => {
   it('keeps the match when deletion is cancelled', async () => {
     await openMatchDetail({ result: 'win' });
 
-    await tap('Delete match');
-    await tap('Cancel');
+    await tapControl('Delete match');
+    await tapControl('Cancel');
 
     expect(await countRows(device.database, 'matches')).toBe(1);
   });

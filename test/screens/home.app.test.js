@@ -14,7 +14,7 @@ import {
   scanLoadingScreen,
   scanOffer,
   startMatchAs,
-  tap,
+  tapControl,
 } from '../support/player';
 
 const HOUR_MS = 3_600_000;
@@ -25,7 +25,7 @@ describe('game data', () => {
     await launchApp();
     device.dataHost.setOffline(false);
 
-    await tap('Retry');
+    await tapControl('Retry');
 
     expect(getButton('New match')).toBeEnabled();
   });
@@ -57,7 +57,7 @@ describe('game data', () => {
     publishBundle({ baseScores: { zealot: 90 } });
 
     await relaunchApp();
-    await tap('Resume match');
+    await tapControl('Resume match');
     await scanOffer();
 
     expect(getTopPick()).toHaveAccessibleName(/Zealot, Left card, 90 of 100/);
@@ -104,8 +104,8 @@ describe('an unfinished match', () => {
     expect(screen.queryByText('Close match')).toBeNull();
 
     await advanceTime(30_000);
-    await tap('Close match');
-    await tap('Loss');
+    await tapControl('Close match');
+    await tapControl('Loss');
 
     expect(listGames()).toEqual(['Jinx, Loss, Today · no picks marked']);
   });
@@ -113,8 +113,8 @@ describe('an unfinished match', () => {
   it('can be resumed from New match', async () => {
     await openHome([ACTIVE_MATCH]);
 
-    await tap('New match');
-    await tap('Resume it');
+    await tapControl('New match');
+    await tapControl('Resume it');
 
     expect(getButton('Scan augments')).toBeEnabled();
   });
@@ -122,9 +122,9 @@ describe('an unfinished match', () => {
   it('can be ended from New match, which continues to the loading-screen scan', async () => {
     await openHome([ACTIVE_MATCH]);
 
-    await tap('New match');
-    await tap('End it and start a new one');
-    await tap('Loss');
+    await tapControl('New match');
+    await tapControl('End it and start a new one');
+    await tapControl('Loss');
     await scanLoadingScreen();
     await startMatchAs('Lux');
 
@@ -143,9 +143,9 @@ it('lists the three most recent games', async () => {
 it('opens a recent game, and drops it from the list once it is deleted', async () => {
   await openHome([{ result: 'win' }]);
 
-  await tap(/^Jinx, Win/);
-  await tap('Delete match');
-  await tap('Delete');
+  await tapControl(/^Jinx, Win/);
+  await tapControl('Delete match');
+  await tapControl('Delete');
 
   expect(getButton('History, 0 games')).toBeOnTheScreen();
   expect(listGames()).toEqual([]);

@@ -3,7 +3,7 @@ import { FOLLOWED_ROUND } from '../factories/storedMatch';
 import { countRows } from '../support/database';
 import { device, launchApp, pressHardwareBack, relaunchApp, suspendNextCall } from '../support/device';
 import {
-  doubleTap,
+  doubleTapControl,
   endMatch,
   enterOffer,
   getButton,
@@ -18,7 +18,7 @@ import {
   scanOffer,
   scanReroll,
   startMatchAs,
-  tap,
+  tapControl,
 } from '../support/player';
 
 describe('termination', () => {
@@ -34,10 +34,10 @@ describe('termination', () => {
   ])('on %s resumes the match with its round and choice', async (_, buttonNames) => {
     await launchApp();
     await playFirstRound();
-    for (const buttonName of buttonNames) await tap(buttonName);
+    for (const buttonName of buttonNames) await tapControl(buttonName);
 
     await relaunchApp();
-    await tap('Resume match');
+    await tapControl('Resume match');
 
     expect(listTexts(/^Round \d/)).toEqual(['Round 1 · Followed top pick']);
   });
@@ -57,7 +57,7 @@ describe('a double tap', () => {
   it('on the shutter takes one photo', async () => {
     await openLoadingScan();
 
-    await doubleTap('Take photo');
+    await doubleTapControl('Take photo');
 
     expect(device.camera.captureFrame.mock.calls).toEqual([['photo']]);
   });
@@ -65,10 +65,10 @@ describe('a double tap', () => {
   it('on Start writes one match', async () => {
     await openLoadingScan();
     await scanLoadingScreen();
-    await tap('I am Jinx', 'radio');
+    await tapControl('I am Jinx', 'radio');
     const runAsync = jest.spyOn(device.database, 'runAsync');
 
-    await doubleTap('Start');
+    await doubleTapControl('Start');
 
     expect(runAsync).toHaveBeenCalledTimes(1);
     expect(getScreenTitle()).toBe('Match');
@@ -77,7 +77,7 @@ describe('a double tap', () => {
   it('on Scan augments opens one scan', async () => {
     await openMatchHub();
 
-    await doubleTap('Scan augments');
+    await doubleTapControl('Scan augments');
     await pressHardwareBack();
 
     expect(getScreenTitle()).toBe('Match');
@@ -85,19 +85,19 @@ describe('a double tap', () => {
 
   it('on Win does not skip the help prompt', async () => {
     await openMatchHub({ rounds: [FOLLOWED_ROUND] });
-    await tap('End match');
+    await tapControl('End match');
 
-    await doubleTap('Win');
+    await doubleTapControl('Win');
 
     expect(screen.getByText('Did the top pick help?')).toBeOnTheScreen();
   });
 
   it('on Delete writes once and goes back one screen', async () => {
     await openMatchDetail({ result: 'win' });
-    await tap('Delete match');
+    await tapControl('Delete match');
     const runAsync = jest.spyOn(device.database, 'runAsync');
 
-    await doubleTap('Delete');
+    await doubleTapControl('Delete');
 
     expect(runAsync).toHaveBeenCalledTimes(1);
     expect(getScreenTitle()).toBe('History');
@@ -132,7 +132,7 @@ describe("Android's back button", () => {
     await openPickResult();
     await scanReroll(['Goredrink', 'Deft', 'Erosion']);
     await scanReroll(['Goredrink', 'Deft', null]);
-    await tap('Choose by hand');
+    await tapControl('Choose by hand');
     await enterOffer(['Dual Wield']);
 
     expect(await listBackStack()).toEqual(['Match', 'Snappick']);
@@ -151,7 +151,7 @@ describe("Android's back button", () => {
   ])('does not stay on a match that was %s while the write was pending', async (_, buttonNames) => {
     await openMatchHub();
     const finishWrite = suspendNextCall(device.database, 'runAsync');
-    for (const buttonName of ['End match', ...buttonNames]) await tap(buttonName);
+    for (const buttonName of ['End match', ...buttonNames]) await tapControl(buttonName);
 
     await pressHardwareBack();
     await finishWrite();

@@ -4,7 +4,15 @@ import { useEffect } from 'react';
 import { ALLY_NAMES, createAugment, createChampion, createItem, ENEMY_NAMES } from '../factories/bundle';
 import { FOLLOWED_ROUND, NOT_FOLLOWED_ROUND, UNMARKED_ROUND } from '../factories/storedMatch';
 import { publishBundle, setAppState } from '../support/device';
-import { endMatch, getTopPick, listTexts, openMatchHub, openPickResult, scanOffer, tap } from '../support/player';
+import {
+  endMatch,
+  getTopPick,
+  listTexts,
+  openMatchHub,
+  openPickResult,
+  scanOffer,
+  tapControl,
+} from '../support/player';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -47,7 +55,7 @@ it('lists the items stage by stage', async () => {
   });
   await openMatchHub();
 
-  await tap('Items', 'tab');
+  await tapControl('Items', 'tab');
 
   expect(listTexts(/^(Start|3|Dagger|Boots)$/)).toEqual(['Start', 'Dagger', 'Dagger', '3', 'Boots']);
 });
@@ -61,7 +69,7 @@ it('lists the best augments of each tier against these opponents', async () => {
   });
   await openMatchHub();
 
-  await tap('Best augments', 'tab');
+  await tapControl('Best augments', 'tab');
 
   const texts = listTexts(/Prismatic|Gold|Silver|Deft|Erosion|Zealot/);
   expect(texts).toEqual(['Prismatic', 'Zealot', 'Silver', 'Erosion', 'Deft']);
@@ -73,7 +81,7 @@ it.each([
 ])('explains an empty %s segment', async (segment, expectedTitle) => {
   await openMatchHub({ myChampionId: 'kaisa' });
 
-  await tap(segment, 'tab');
+  await tapControl(segment, 'tab');
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
@@ -89,7 +97,7 @@ describe('a new patch during a match', () => {
     await receivePatch({ baseScores: { deft: 10, dualwield: 95 } });
     expect(getTopPick()).toHaveAccessibleName(/Deft, Middle card, 70 of 100/);
 
-    await tap('Done');
+    await tapControl('Done');
     await scanOffer(['Goredrink', 'Giant Slayer', 'Dual Wield']);
 
     expect(getTopPick()).toHaveAccessibleName(/Dual Wield, Right card, 95 of 100/);
@@ -99,7 +107,7 @@ describe('a new patch during a match', () => {
     await receivePatch({ baseScores: {}, augments: [createAugment('Zealot')], champions: [createChampion('Lux')] });
     expect(getTopPick()).toHaveAccessibleName(/Retired augment, Middle card, 70 of 100/);
 
-    await tap('Done');
+    await tapControl('Done');
 
     expect(screen.getAllByText('Retired champion')).toHaveLength(5);
   });

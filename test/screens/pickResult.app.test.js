@@ -15,7 +15,7 @@ import {
   scanReroll,
   selectFromList,
   submitQuery,
-  tap,
+  tapControl,
   tapPickCard,
   typeQuery,
 } from '../support/player';
@@ -85,9 +85,9 @@ describe('the choice', () => {
   it('can be marked later by reopening the round from Match Hub', async () => {
     await openMatchHub({ rounds: [UNMARKED_ROUND, FOLLOWED_ROUND] });
 
-    await tap('Round 1 · Pick not marked');
+    await tapControl('Round 1 · Pick not marked');
     await tapPickCard('Erosion');
-    await tap('Done');
+    await tapControl('Done');
 
     expect(getButton('Round 1 · Your own pick')).toHaveTextContent(/Erosion.*60/);
   });
@@ -119,7 +119,7 @@ describe('reroll advice', () => {
   it('is absent, with the Rerolled button, from an earlier round', async () => {
     await openMatchHub({ rounds: [FOLLOWED_ROUND, FOLLOWED_ROUND] });
 
-    await tap(/Round 1/);
+    await tapControl(/Round 1/);
 
     expect(listPickCards()).toHaveLength(3);
     expect(listTexts(/Keep|reroll/i)).toEqual([]);
@@ -129,11 +129,11 @@ describe('reroll advice', () => {
 describe('fixing a misread card', () => {
   beforeEach(async () => {
     await openPickResult(FOLLOWED_ROUND);
-    await tap('Fix a misread card');
+    await tapControl('Fix a misread card');
   });
 
   it('rewrites the round, keeps the choice and spends no reroll', async () => {
-    await tap('Right card: Erosion', 'tab');
+    await tapControl('Right card: Erosion', 'tab');
     await enterOffer(['Goredrink']);
 
     expect(getTopPick()).toHaveAccessibleName(/Goredrink, Right card/);
@@ -143,7 +143,7 @@ describe('fixing a misread card', () => {
   });
 
   it('adds a fourth card that was outside the frame', async () => {
-    await tap('Add a fourth card');
+    await tapControl('Add a fourth card');
     expect(getButton('Show pick')).toBeDisabled();
 
     await enterOffer(['Goredrink']);
@@ -151,9 +151,9 @@ describe('fixing a misread card', () => {
   });
 
   it('removes the fourth card again', async () => {
-    await tap('Add a fourth card');
+    await tapControl('Add a fourth card');
 
-    await tap('Remove the fourth card');
+    await tapControl('Remove the fourth card');
 
     expect(listOfferSlots()).toHaveLength(3);
     expect(getButton('Show pick')).toBeEnabled();

@@ -18,7 +18,7 @@ import {
   selectFromList,
   startMatchAs,
   submitQuery,
-  tap,
+  tapControl,
 } from '../support/player';
 
 const openConfirmChampions = async (topLabels, bottomLabels) => {
@@ -30,7 +30,7 @@ describe('the loading-screen scan', () => {
   it('stays open for another photo when it finds no name', async () => {
     await openLoadingScan();
 
-    await tap('Take photo');
+    await tapControl('Take photo');
 
     expect(screen.getByText(/No names found/)).toBeOnTheScreen();
     expect(getButton('Take photo')).toBeEnabled();
@@ -51,7 +51,7 @@ describe('the loading-screen scan', () => {
     await openConfirmChampions();
     expect(screen.getByText(/Couldn't read that photo/)).toBeOnTheScreen();
 
-    await tap('Take photo');
+    await tapControl('Take photo');
 
     expect(getScreenTitle()).toBe('Confirm champions');
   });
@@ -59,7 +59,7 @@ describe('the loading-screen scan', () => {
   it('replaces the lineup on Rescan', async () => {
     await openConfirmChampions(['Ahri', null, 'Jinx', 'Thresh', 'Zed']);
 
-    await tap('Rescan');
+    await tapControl('Rescan');
     await scanLoadingScreen();
 
     expect(getButton('Change Garen')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('Confirm Champions', () => {
     await openConfirmChampions();
     expect(getButton('Start')).toBeDisabled();
 
-    await tap('I am Lux', 'radio');
+    await tapControl('I am Lux', 'radio');
 
     expect(getButton('Start')).toBeEnabled();
     expect(listTexts(/^(Your team|Opponents)$/)).toEqual(['Opponents', 'Your team']);
@@ -80,7 +80,7 @@ describe('Confirm Champions', () => {
   it('shows "?" for an unread slot and keeps Start disabled', async () => {
     await openConfirmChampions(['Ahri', null, 'Jinx', 'Thresh', 'Zed']);
 
-    await tap('I am Jinx', 'radio');
+    await tapControl('I am Jinx', 'radio');
 
     expect(getButton('Add champion 2')).toHaveTextContent(/\?/);
     expect(getButton('Start')).toBeDisabled();
@@ -89,7 +89,7 @@ describe('Confirm Champions', () => {
   it('advances the list to the next "?" and closes it after the last', async () => {
     await openConfirmChampions(['Ahri', null, 'Jinx', 'Thresh', 'Zed'], ['Malphite', 'Sion', 'Leona', null, 'Soraka']);
 
-    await tap('Add champion 9');
+    await tapControl('Add champion 9');
     await selectFromList(['Lux', 'Garen']);
     expect(screen.queryByText('Choose a champion')).toBeNull();
 
@@ -104,7 +104,7 @@ describe('Confirm Champions', () => {
   ])('fixes a name by searching for "%s"', async (query, expectedName) => {
     await openConfirmChampions();
 
-    await tap('Change Zed');
+    await tapControl('Change Zed');
     await submitQuery(query);
 
     expect(getButton(`Change ${expectedName}`)).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe('Confirm Champions', () => {
 
   it("closes only the list on Android's back button, and keeps the champions entered so far", async () => {
     await openConfirmChampions(['Ahri', null, 'Jinx', null, 'Zed']);
-    await tap('Add champion 2');
+    await tapControl('Add champion 2');
     await selectFromList(['Garen']);
 
     await pressHardwareBack();
@@ -124,7 +124,7 @@ describe('Confirm Champions', () => {
   it('says so when a search matches no champion', async () => {
     await openConfirmChampions();
 
-    await tap('Change Zed');
+    await tapControl('Change Zed');
     await submitQuery('qqqqq');
 
     expect(screen.getByText('No match')).toBeOnTheScreen();
@@ -135,7 +135,7 @@ describe('Confirm Champions', () => {
     await failWritesDuring(device.database, () => startMatchAs('Jinx'));
     expect(getButton('Retry')).toBeOnTheScreen();
 
-    await tap('I am Lux', 'radio');
+    await tapControl('I am Lux', 'radio');
 
     expect(screen.queryByText('Retry')).toBeNull();
   });
@@ -156,11 +156,11 @@ describe('Confirm Champions', () => {
     ['Discard', 'Snappick'],
   ])('asks before Back loses an entered champion, and %s leads to "%s"', async (answer, expectedTitle) => {
     await openConfirmChampions();
-    await tap('Change Zed');
+    await tapControl('Change Zed');
     await submitQuery('kaisa');
 
     await pressHardwareBack();
-    await tap(answer);
+    await tapControl(answer);
 
     expect(getScreenTitle()).toBe(expectedTitle);
   });
@@ -169,14 +169,14 @@ describe('Confirm Champions', () => {
 describe('editing the roster after Start', () => {
   beforeEach(async () => {
     await openMatchHub({ rounds: [UNMARKED_ROUND] });
-    await tap('Edit champions');
-    await tap('I am Lux', 'radio');
+    await tapControl('Edit champions');
+    await tapControl('I am Lux', 'radio');
   });
 
   it('keeps the scores of stored rounds', async () => {
-    await tap('Save');
+    await tapControl('Save');
 
-    await tap(/Round 1/);
+    await tapControl(/Round 1/);
 
     expect(getTopPick()).toHaveAccessibleName(/Deft, Middle card, 70 of 100/);
   });
@@ -185,7 +185,7 @@ describe('editing the roster after Start', () => {
     ['the next offer', ['Goredrink', 'Giant Slayer', 'Dual Wield'], 'Round 2'],
     ['a second scan of the same offer', OFFER_TITLES, 'Round 1'],
   ])('scores %s for the new champion', async (_, titles, expectedTitle) => {
-    await tap('Save');
+    await tapControl('Save');
 
     await scanOffer(titles);
 

@@ -12,10 +12,10 @@ import {
   playFirstRound,
   scanOffer,
   showCards,
-  tap,
+  tapControl,
 } from '../support/player';
 
-const toggleAnalytics = () => tap(/Share usage data/, 'switch');
+const toggleAnalytics = () => tapControl(/Share usage data/, 'switch');
 const listEventNames = () => device.dataHost.events.map(({ event }) => event);
 
 it('shows the patch, its download date, the privacy summary, the notice and the statistics credit', async () => {
@@ -37,7 +37,7 @@ it.each([
   await openSettings();
   prepareHost();
 
-  await tap(/Check for data update/);
+  await tapControl(/Check for data update/);
 
   expect(screen.getByText(expectedResult)).toBeOnTheScreen();
 });
@@ -49,9 +49,9 @@ describe('Clear history', () => {
   ])('answered with %s leaves "%s" and the active match on Home', async (answer, expectedLabel) => {
     await openSettings([{ result: 'win' }, { result: 'loss' }, ACTIVE_MATCH]);
 
-    await tap(/Clear history/);
-    await tap(answer);
-    await tap('Back');
+    await tapControl(/Clear history/);
+    await tapControl(answer);
+    await tapControl('Back');
 
     expect(getButton(expectedLabel)).toBeOnTheScreen();
     expect(getButton('Resume match')).toBeOnTheScreen();
@@ -70,8 +70,8 @@ describe('analytics', () => {
 
     await playFirstRound();
     await endMatch('Win');
-    await tap('Yes');
-    await tap(/^Settings/);
+    await tapControl('Yes');
+    await tapControl(/^Settings/);
 
     expect(screen.getByRole('switch')).not.toBeChecked();
     expect(device.dataHost.requests.map(({ url }) => url)).toEqual(['/manifest.json', '/bundles/26.24.json']);
@@ -91,7 +91,7 @@ describe('analytics', () => {
     await openSettings();
 
     await toggleAnalytics();
-    await tap('Back');
+    await tapControl('Back');
     await playFirstRound();
 
     expect(listEventNames()).toEqual(['app_opened']);

@@ -30,20 +30,20 @@ export const listTexts = (pattern) => screen.queryAllByText(pattern).map(getText
 export const getScreenTitle = () => getTextContent(screen.getAllByRole('heading')[0]);
 
 /** Like a real tap, it does not await a promise that the handler returns. */
-export const tap = (name, role = 'button') =>
+export const tapControl = (name, role = 'button') =>
   runUntilIdle(() => {
     fireEvent.press(screen.getByRole(role, { name }));
   });
 
 /** Both taps arrive before the app renders again. */
-export const doubleTap = (name) =>
+export const doubleTapControl = (name) =>
   runUntilIdle(() => {
     const button = getButton(name);
     fireEvent.press(button);
     fireEvent.press(button);
   });
 
-export const tapPickCard = (title) => tap(new RegExp(`: ${title},`), 'radio');
+export const tapPickCard = (title) => tapControl(new RegExp(`: ${title},`), 'radio');
 
 const getSearchField = () => screen.getByLabelText(/^Search /);
 
@@ -63,7 +63,7 @@ export const selectFromList = async (names) => {
 
 export const enterOffer = async (titles) => {
   await selectFromList(titles);
-  await tap('Show pick');
+  await tapControl('Show pick');
 };
 
 /** Puts the cards in front of the running camera for one read. A null title is unreadable. */
@@ -74,58 +74,58 @@ export const showCards = async (titles) => {
 
 export const scanOffer = (titles = OFFER_TITLES, buttonName = 'Scan augments') => {
   device.textRecognizer.setLines(createOfferLines(titles));
-  return tap(buttonName);
+  return tapControl(buttonName);
 };
 
 export const scanReroll = (titles) => scanOffer(titles, 'Rerolled');
 
 export const scanLoadingScreen = (topLabels = ALLY_NAMES, bottomLabels = ENEMY_NAMES) => {
   device.textRecognizer.setLines(createLoadingLines(topLabels, bottomLabels));
-  return tap('Take photo');
+  return tapControl('Take photo');
 };
 
 export const startMatchAs = async (championName) => {
-  await tap(`I am ${championName}`, 'radio');
-  await tap('Start');
+  await tapControl(`I am ${championName}`, 'radio');
+  await tapControl('Start');
 };
 
 /** From Home: scans the loading screen and an offer, takes the top pick and returns to Match Hub. */
 export const playFirstRound = async () => {
-  await tap('New match');
+  await tapControl('New match');
   await scanLoadingScreen();
   await startMatchAs('Jinx');
   await scanOffer();
   await tapPickCard('Deft');
   device.textRecognizer.setLines([]);
-  await tap('Done');
+  await tapControl('Done');
 };
 
 export const endMatch = async (buttonName) => {
-  await tap('End match');
-  await tap(buttonName);
+  await tapControl('End match');
+  await tapControl(buttonName);
 };
 
 // Each function below seeds the database, launches the app and navigates from Home.
 
 export const openLoadingScan = async () => {
   await launchApp();
-  await tap('New match');
+  await tapControl('New match');
 };
 
 export const openMatchHub = async (match) => {
   await seedMatch(device.database, match);
   await launchApp();
-  await tap('Resume match');
+  await tapControl('Resume match');
 };
 
 export const openAugmentScan = async () => {
   await openMatchHub();
-  await tap('Scan augments');
+  await tapControl('Scan augments');
 };
 
 export const openPickResult = async (round = UNMARKED_ROUND) => {
   await openMatchHub({ rounds: [round] });
-  await tap(/Round 1/);
+  await tapControl(/Round 1/);
 };
 
 export const openHome = async (matches = []) => {
@@ -135,15 +135,15 @@ export const openHome = async (matches = []) => {
 
 export const openHistory = async (matches) => {
   await openHome(matches);
-  await tap(/^History/);
+  await tapControl(/^History/);
 };
 
 export const openMatchDetail = async (match) => {
   await openHistory([match]);
-  await tap(listGames()[0]);
+  await tapControl(listGames()[0]);
 };
 
 export const openSettings = async (matches) => {
   await openHome(matches);
-  await tap(/^Settings/);
+  await tapControl(/^Settings/);
 };
