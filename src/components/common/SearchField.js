@@ -1,12 +1,11 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { MAX_QUERY_LENGTH } from '../../domain/names/search';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { CloseIcon, SearchIcon } from '../../theme/icons';
 import { RADIUS, ROW, SPACING } from '../../theme/layout';
 import { TEXT_STYLES } from '../../theme/typography';
 import AppIcon from './AppIcon';
 import IconButton from './IconButton';
-
-const MAX_QUERY_LENGTH = 60;
 
 const SearchField = ({ label, value, onChangeText, ...inputProps }) => {
   const colors = useThemeColors();

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { searchByName } from '../../domain/names/search';
+import { createSearchIndex, searchByName } from '../../domain/names/search';
 import { SearchIcon } from '../../theme/icons';
 import { GUTTER, SPACING } from '../../theme/layout';
 import EmptyState from './EmptyState';
@@ -17,7 +17,8 @@ const SearchList = ({ entities, label, header, autoFocus, isLastSelection, getRo
   const listRef = useRef(null);
   const inputRef = useRef(null);
   const [query, setQuery] = useState('');
-  const results = useMemo(() => searchByName(entities, query), [entities, query]);
+  const searchIndex = useMemo(() => createSearchIndex(entities), [entities]);
+  const results = useMemo(() => searchByName(searchIndex, query), [searchIndex, query]);
 
   const handleSelect = (entity) => {
     setQuery('');

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { splitWords } from './normalization.js';
 
-const MAX_QUERY_LENGTH = 60;
+export const MAX_QUERY_LENGTH = 60;
 const MIN_FALLBACK_QUERY_LENGTH = 3;
 const MIN_TWO_TYPO_QUERY_LENGTH = 7;
 const MAX_FALLBACK_RESULT_COUNT = 8;
@@ -59,21 +59,24 @@ const rankEntities = (names, query, matchers) => {
   return [...new Set(matchedNames)].map((name) => name.entity);
 };
 
+/** Normalizes and sorts the names once, so that a keystroke only matches them. */
+export const createSearchIndex = (entities) =>
+  entities
+    .map((entity) => ({ entity, ...toSearchTerm(entity.name) }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
+
 /**
  * Returns the champions or augments that match `queryText`, best match first, or all of them in alphabetical order
  * for a blank query. Typos and aliases (skin names) are considered only when no name matches.
  */
-export const searchByName = (entities, queryText) => {
-  const names = entities
-    .map((entity) => ({ entity, ...toSearchTerm(entity.name) }))
-    .sort((first, second) => (first.key < second.key ? -1 : 1));
+export const searchByName = (searchIndex, queryText) => {
   const trimmedText = queryText.trim();
-  if (trimmedText === '') return names.map((name) => name.entity);
+  if (trimmedText === '') return searchIndex.map((name) => name.entity);
 
   const query = toSearchTerm(trimmedText.slice(0, MAX_QUERY_LENGTH).toLowerCase());
   if (query.key === '') return [];
 
-  const results = rankEntities(names, query, NAME_MATCHERS);
+  const results = rankEntities(searchIndex, query, NAME_MATCHERS);
   if (results.length > 0) return results;
-  return rankEntities(names, query, FALLBACK_MATCHERS).slice(0, MAX_FALLBACK_RESULT_COUNT);
+  return rankEntities(searchIndex, query, FALLBACK_MATCHERS).slice(0, MAX_FALLBACK_RESULT_COUNT);
 };

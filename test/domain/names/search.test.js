@@ -1,10 +1,10 @@
-import { searchByName } from '../../../src/domain/names/search.js';
+import { createSearchIndex, searchByName } from '../../../src/domain/names/search.js';
 import { createAugment, createChampion } from '../../factories/bundle.js';
 import { readPublishedBundle } from '../../support/publishedBundle.js';
 
 const { champions, augments } = readPublishedBundle();
 
-const searchNames = (entities, query) => searchByName(entities, query).map((entity) => entity.name);
+const searchNames = (entities, query) => searchByName(createSearchIndex(entities), query).map((entity) => entity.name);
 
 const createChampions = (names) => names.map((name) => createChampion(name));
 
